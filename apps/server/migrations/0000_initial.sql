@@ -1,0 +1,79 @@
+CREATE TABLE "model_intervals" (
+	"model_id" text NOT NULL,
+	"kind" text NOT NULL,
+	"interval_km" integer,
+	"interval_days" integer,
+	CONSTRAINT "model_intervals_model_id_kind_pk" PRIMARY KEY("model_id","kind"),
+	CONSTRAINT "model_intervals_kind" CHECK ("model_intervals"."kind" in ('basic', 'seasonal', 'brakePads', 'drivetrain', 'tires')),
+	CONSTRAINT "model_intervals_km" CHECK ("model_intervals"."interval_km" between 10 and 100000),
+	CONSTRAINT "model_intervals_days" CHECK ("model_intervals"."interval_days" between 1 and 3650),
+	CONSTRAINT "model_intervals_km_or_days" CHECK (num_nonnulls("model_intervals"."interval_km", "model_intervals"."interval_days") > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "model_products" (
+	"model_id" text NOT NULL,
+	"product_id" text NOT NULL,
+	CONSTRAINT "model_products_model_id_product_id_pk" PRIMARY KEY("model_id","product_id"),
+	CONSTRAINT "model_products_product_id" CHECK (char_length("model_products"."product_id") between 1 and 64 and "model_products"."product_id" !~ '^[\t-\r \u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff]|[\t-\r \u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff]$')
+);
+--> statement-breakpoint
+CREATE TABLE "models" (
+	"id" text PRIMARY KEY NOT NULL,
+	"brand" text DEFAULT '' NOT NULL,
+	"name" text NOT NULL,
+	"warranty_months_frame" integer NOT NULL,
+	"warranty_months_battery" integer NOT NULL,
+	"battery_wh" integer NOT NULL,
+	"booking_url" text,
+	"retired" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "models_id" CHECK (char_length("models"."id") between 1 and 64 and "models"."id" !~ '^[\t-\r \u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff]|[\t-\r \u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff]$'),
+	CONSTRAINT "models_brand" CHECK (char_length("models"."brand") between 0 and 80 and "models"."brand" !~ '^[\t-\r \u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff]|[\t-\r \u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff]$'),
+	CONSTRAINT "models_name" CHECK (char_length("models"."name") between 1 and 80 and "models"."name" !~ '^[\t-\r \u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff]|[\t-\r \u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff]$'),
+	CONSTRAINT "models_warranty_months_frame" CHECK ("models"."warranty_months_frame" between 0 and 600),
+	CONSTRAINT "models_warranty_months_battery" CHECK ("models"."warranty_months_battery" between 0 and 600),
+	CONSTRAINT "models_battery_wh" CHECK ("models"."battery_wh" between 100 and 2000),
+	CONSTRAINT "models_booking_url" CHECK (char_length("models"."booking_url") between 0 and 2000 and "models"."booking_url" !~ '^[\t-\r \u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff]|[\t-\r \u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff]$')
+);
+--> statement-breakpoint
+CREATE TABLE "registrations" (
+	"serial" text PRIMARY KEY NOT NULL,
+	"model_id" text NOT NULL,
+	"sale_date" date NOT NULL,
+	CONSTRAINT "registrations_serial" CHECK ("registrations"."serial" ~ '^[A-Z0-9][A-Z0-9._-]{2,39}$'),
+	CONSTRAINT "registrations_sale_date" CHECK ("registrations"."sale_date" between '1990-01-01' and '9999-12-31')
+);
+--> statement-breakpoint
+CREATE TABLE "database_purpose" (
+	"only_row" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"purpose" text NOT NULL,
+	CONSTRAINT "database_purpose_has_one_row" CHECK ("database_purpose"."only_row")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_windows" (
+	"key" text PRIMARY KEY NOT NULL,
+	"uses" integer NOT NULL,
+	"ends_at" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "service_requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"received_at" timestamp with time zone NOT NULL,
+	"bike_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"extra_kinds" text[] NOT NULL,
+	"preferred_date" date NOT NULL,
+	"contact_name" text NOT NULL,
+	"contact_email" text NOT NULL,
+	"contact_phone" text NOT NULL,
+	"brand" text NOT NULL,
+	"model" text NOT NULL,
+	"serial" text,
+	"odometer_km" double precision NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "model_intervals" ADD CONSTRAINT "model_intervals_model_id_models_id_fk" FOREIGN KEY ("model_id") REFERENCES "public"."models"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "model_products" ADD CONSTRAINT "model_products_model_id_models_id_fk" FOREIGN KEY ("model_id") REFERENCES "public"."models"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "registrations" ADD CONSTRAINT "registrations_model_id_models_id_fk" FOREIGN KEY ("model_id") REFERENCES "public"."models"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "service_requests_by_user" ON "service_requests" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "service_requests_by_arrival" ON "service_requests" USING btree ("received_at");
