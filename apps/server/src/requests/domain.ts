@@ -1,4 +1,5 @@
 import type { Domain } from "../domain";
+import { addRequestsCommand } from "./commands";
 import { addRequestRoutes } from "./routes";
 
-export const requests: Domain = { routes: addRequestRoutes };
+export const requests: Domain = { routes: addRequestRoutes, commands: addRequestsCommand };

@@ -15,3 +15,11 @@ export function sampleRequest(changes: Partial<ServiceRequest> = {}): ServiceReq
     ...changes,
   };
 }
+
+export function postRequest(serverUrl: string, request: ServiceRequest): Promise<Response> {
+  return fetch(`${serverUrl}/service-requests`, {
+    method: "POST",
+    headers: { "content-type": "application/json" },
+    body: JSON.stringify(request),
+  });
+}
