@@ -182,7 +182,7 @@ describe("faulty files", () => {
         'row 5: modelId "tandem" is not in the catalogue',
         'row 5: saleDate "2025-02-30" is not a date',
         'row 6: serial "1.23457E+11" was turned into a number',
-        'row 6: saleDate "45720" is not a date',
+        `row 6: saleDate "45720" is a spreadsheet's day number`,
         'row 7: serial "LW-1" is also on row 3',
         'row 8: saleDate "2072-01-01" is in the future',
         'row 9: saleDate "1925-01-01" is before 1990-01-01',

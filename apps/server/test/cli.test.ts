@@ -1,15 +1,10 @@
 import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
-import { describe, expect, it, onTestFinished } from "vitest";
+import { describe, expect, it } from "vitest";
 import { postRequest, sampleRequest } from "./support/sampleRequest";
 import { scratchDataDir, scratchFolder } from "./support/scratchFolder";
-import { runCli, startServerProcess } from "./support/serverProcess";
-
-async function serve(env: Record<string, string>, args?: string[]) {
-  const server = await startServerProcess(env, args);
-  onTestFinished(async () => void (await server.stop()));
-  return server;
-}
+import { scratchServer } from "./support/scratchServer";
+import { runCli } from "./support/serverProcess";
 
 // These choose their own database, so the run on PostgreSQL would only repeat them.
 describe.skipIf(process.env.TEST_DATABASE_URL)(
@@ -18,7 +13,7 @@ describe.skipIf(process.env.TEST_DATABASE_URL)(
   () => {
     it("runs staff commands through the server that holds the database, and by itself afterwards", async () => {
       const env = { DATA_DIR: await scratchDataDir() };
-      const server = await serve(env);
+      const server = await scratchServer(env);
       const request = sampleRequest();
       await postRequest(server.url, request);
 
@@ -46,7 +41,7 @@ describe.skipIf(process.env.TEST_DATABASE_URL)(
 
     it("refuses a second server on the same data or the same port", async () => {
       const env = { DATA_DIR: await scratchDataDir(["demo", "live"]) };
-      const { url } = await serve(env);
+      const { url } = await scratchServer(env);
       expect(await runCli(["serve", "--demo"], env)).toMatchObject({
         exitCode: 1,
         stderr: expect.stringContaining("Another server is running"),
@@ -60,8 +55,8 @@ describe.skipIf(process.env.TEST_DATABASE_URL)(
 
     it("keeps the demo's data apart from real data in one DATA_DIR", async () => {
       const env = { DATA_DIR: await scratchDataDir(["demo", "live"]) };
-      await (await serve(env)).stop();
-      const { url } = await serve(env, []);
+      await (await scratchServer(env)).stop();
+      const { url } = await scratchServer(env, []);
       expect(await (await fetch(`${url}/models`)).json()).toEqual([]);
       expect(await runCli(["requests"], env)).toEqual({
         exitCode: 0,

@@ -16,10 +16,10 @@ export function sampleRequest(changes: Partial<ServiceRequest> = {}): ServiceReq
   };
 }
 
-export function postRequest(serverUrl: string, request: ServiceRequest): Promise<Response> {
+export function postRequest(serverUrl: string, request: ServiceRequest, headers = {}): Promise<Response> {
   return fetch(`${serverUrl}/service-requests`, {
     method: "POST",
-    headers: { "content-type": "application/json" },
+    headers: { "content-type": "application/json", ...headers },
     body: JSON.stringify(request),
   });
 }

@@ -47,7 +47,7 @@ export function meaningsOf(spelling: string): Meanings {
     return inEveryOrder(a.length === 4 ? dayOf(a, monthNumber(b), c) : dayOf(c, monthNumber(b), a));
   if (a.length === 4) return inEveryOrder(dayOf(a, b, c));
   // No region writes the month first with dots.
-  if (c.length === 4 && spelling.startsWith(`${a}.`)) return inEveryOrder(dayOf(c, b, a));
+  if (c.length === 4 && spelling.startsWith(`${a}.`)) return { "day-first": dayOf(c, b, a) };
   return { "day-first": dayOf(c, b, a), "month-first": dayOf(c, a, b), "year-first": dayOf(a, b, c) };
 }
 

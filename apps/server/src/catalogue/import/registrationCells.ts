@@ -10,6 +10,9 @@ export type CellResult = string | { problem: string };
 export type CellReader = (cell: string) => CellResult;
 
 const NOT_A_DATE = { problem: "is not a date. Write it as YYYY-MM-DD." };
+const DAY_NUMBER = {
+  problem: "is a spreadsheet's day number. Format the column as a date and save it again.",
+};
 
 export function readSerialCell(cell: string): CellResult {
   if (/^\d([.,]\d+)?E\+\d+$/i.test(cell)) {
@@ -56,5 +59,5 @@ export function saleDateCellReader(
   // A shop east of here is already in tomorrow.
   const latest = plusDays(today, 1);
   const days = new Map(spellings.map(({ cell, meanings }) => [cell, saleDateOf(meanings, orders, latest)]));
-  return (cell) => days.get(cell) ?? NOT_A_DATE;
+  return (cell) => (/^\d{5}([.,]\d+)?$/.test(cell) ? DAY_NUMBER : (days.get(cell) ?? NOT_A_DATE));
 }
