@@ -17,11 +17,16 @@ export function shownDistance(km: number, unit: Unit): number {
   return Math.round(fromKm(km, unit) * 10) / 10;
 }
 
+/** An interval or a range as screens show it. */
+export function shownWhole(km: number, unit: Unit): number {
+  return Math.round(fromKm(km, unit));
+}
+
 /** Distance left or over as screens show it: whole from 10 up, and never 0 unless it is 0. */
 export function shownRemainder(km: number, unit: Unit): number {
   if (km === 0) return 0;
   const size = Math.abs(km);
-  return fromKm(size, unit) >= 10 ? Math.round(fromKm(size, unit)) : Math.max(0.1, shownDistance(size, unit));
+  return fromKm(size, unit) >= 10 ? shownWhole(size, unit) : Math.max(0.1, shownDistance(size, unit));
 }
 
 /**

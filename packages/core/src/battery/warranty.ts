@@ -41,6 +41,8 @@ export interface Cover {
 }
 
 export interface Warranty {
+  model: Model;
+  serial: string;
   saleDate: Day;
   battery: Cover;
   frame: Cover;
@@ -60,9 +62,11 @@ function coverOf(saleDate: Day, end: Day, today: Day): Cover {
 
 /** Null for every bike but the maker's. It runs from the sale, whatever purchase date the rider enters. */
 export function warrantyOf(bike: MakerFacts, today: Day): Warranty | null {
-  const { isMakerBike, saleDate, warrantyEnd, makerModel } = bike;
-  if (!isMakerBike || saleDate === null || warrantyEnd === null || makerModel === null) return null;
+  const { isMakerBike, serial, saleDate, warrantyEnd, makerModel } = bike;
+  if (!isMakerBike || !serial || !saleDate || !warrantyEnd || !makerModel) return null;
   return {
+    model: makerModel,
+    serial,
     saleDate,
     battery: coverOf(saleDate, warrantyEnd, today),
     frame: coverOf(saleDate, plusMonths(saleDate, makerModel.warrantyMonthsFrame), today),

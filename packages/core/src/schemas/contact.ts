@@ -10,7 +10,7 @@ export const phoneSchema = z
   .trim()
   .min(1)
   .max(32)
-  .regex(/^\(?\+?(?:[\s()./-]*\d){5,}\)?$/);
+  .check(z.stringFormat("phone", /^\(?\+?(?:[\s()./-]*\d){5,}\)?$/));
 
 export const contactSchema = z.object({
   contactName: requiredText(LABEL_LENGTH),

@@ -3,7 +3,7 @@ import type { OdometerPoint } from "../odometer/point";
 import type { ServiceItem } from "../schemas/records";
 import { forecastDate } from "./forecast";
 import { lastDoneOf, type BikeHistory, type LastDone } from "./lastDone";
-import { assess, needsAttention, severity, worstFirst, type Assessment } from "./status";
+import { assess, needsAttention, worstFirst, type Assessment } from "./status";
 
 const STALE_READING_DAYS = 14;
 

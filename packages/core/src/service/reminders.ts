@@ -16,10 +16,10 @@ export interface Reminder {
   fireAt: number;
 }
 
-export interface ReminderPlan {
+export interface ReminderPlan<Item, Entry> {
   /** Ledger entries that have fired and still stop a repeat. */
-  delivered: Reminder[];
-  pending: Reminder[];
+  delivered: Entry[];
+  pending: (Reminder & { item: Item })[];
 }
 
 function reminderTime(day: Day): number {
@@ -49,11 +49,11 @@ function upcoming(item: ItemOutlook, delivered: readonly Reminder[], nextMorning
 }
 
 /** What should be scheduled now, given every bike's items and what the ledger says has fired. */
-export function planReminders(
-  items: readonly ItemOutlook[],
-  ledger: readonly Reminder[],
+export function planReminders<Item extends ItemOutlook, Entry extends Reminder>(
+  items: readonly Item[],
+  ledger: readonly Entry[],
   now: number,
-): ReminderPlan {
+): ReminderPlan<Item, Entry> {
   const today = toDay(now);
   const nextMorning = reminderTime(today) > now ? today : plusDays(today, 1);
   const itemsById = new Map(items.map((item) => [item.id, item]));
@@ -64,7 +64,7 @@ export function planReminders(
     return entry.cycle === cycleOf(item) && severity(item.status) >= severity(entry.status);
   });
   const pending = items
-    .flatMap((item) => upcoming(item, delivered, nextMorning))
+    .flatMap((item) => upcoming(item, delivered, nextMorning).map((reminder) => ({ ...reminder, item })))
     .sort((a, b) => a.fireAt - b.fireAt)
     .slice(0, MOST_PENDING_REMINDERS);
   return { delivered, pending };
