@@ -1,0 +1,1 @@
+export const apiAddress: string | undefined = window.location.origin;

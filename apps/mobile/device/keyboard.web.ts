@@ -1,0 +1,2 @@
+// A browser manages its own keyboard.
+export { Fragment as KeyboardProvider } from "react";

@@ -1,0 +1,113 @@
+CREATE TABLE `activeAccount` (
+	`userId` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `bikes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`ownerId` text,
+	`pending` integer NOT NULL,
+	`name` text NOT NULL,
+	`brand` text NOT NULL,
+	`model` text NOT NULL,
+	`purchaseDate` text NOT NULL,
+	`addedOn` text NOT NULL,
+	`startKm` real NOT NULL,
+	`units` text NOT NULL,
+	`batteryWh` integer,
+	`rangePerChargeKm` integer NOT NULL,
+	`baseline` text NOT NULL,
+	`servicedOn` text,
+	`servicedKm` real,
+	`isMakerBike` integer NOT NULL,
+	`serial` text,
+	`modelId` text,
+	`saleDate` text,
+	`warrantyEnd` text,
+	`makerModel` text,
+	`createdAt` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `deletions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`ownerId` text,
+	`pending` integer NOT NULL,
+	`type` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `impactSettings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`ownerId` text,
+	`pending` integer NOT NULL,
+	`carShare` real NOT NULL,
+	`fuelLPer100` real NOT NULL,
+	`fuelPrice` real NOT NULL,
+	`currency` text NOT NULL,
+	`carCo2KgPerL` real NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `readings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`ownerId` text,
+	`pending` integer NOT NULL,
+	`bikeId` text NOT NULL,
+	`readingKm` real NOT NULL,
+	`date` text NOT NULL,
+	`createdAt` integer NOT NULL,
+	FOREIGN KEY (`bikeId`) REFERENCES `bikes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `readingsByDate` ON `readings` (`bikeId`,`date`,`readingKm`);--> statement-breakpoint
+CREATE INDEX `readingsByKm` ON `readings` (`bikeId`,`readingKm`,`date`);--> statement-breakpoint
+CREATE TABLE `serviceItems` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`ownerId` text,
+	`pending` integer NOT NULL,
+	`bikeId` text NOT NULL,
+	`kind` text NOT NULL,
+	`intervalKm` integer,
+	`intervalDays` integer,
+	FOREIGN KEY (`bikeId`) REFERENCES `bikes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `serviceItemsByBike` ON `serviceItems` (`bikeId`);--> statement-breakpoint
+CREATE TABLE `serviceRecords` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`ownerId` text,
+	`pending` integer NOT NULL,
+	`bikeId` text NOT NULL,
+	`serviceItemId` text NOT NULL,
+	`doneDate` text NOT NULL,
+	`doneKm` real NOT NULL,
+	`notes` text NOT NULL,
+	`cost` real,
+	FOREIGN KEY (`bikeId`) REFERENCES `bikes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `serviceRecordsByItem` ON `serviceRecords` (`serviceItemId`,`doneDate`,`doneKm`);--> statement-breakpoint
+CREATE INDEX `serviceRecordsByKm` ON `serviceRecords` (`bikeId`,`doneKm`);--> statement-breakpoint
+CREATE TABLE `reminderLedger` (
+	`itemId` text NOT NULL,
+	`cycle` text NOT NULL,
+	`status` text NOT NULL,
+	`fireAt` integer NOT NULL,
+	`title` text NOT NULL,
+	`body` text NOT NULL,
+	PRIMARY KEY(`itemId`, `cycle`, `status`)
+);
+--> statement-breakpoint
+CREATE TABLE `serviceRequests` (
+	`id` text PRIMARY KEY NOT NULL,
+	`bikeId` text NOT NULL,
+	`body` text NOT NULL,
+	`priorRecords` text NOT NULL,
+	`state` text NOT NULL,
+	`reason` text,
+	`createdAt` integer NOT NULL,
+	FOREIGN KEY (`bikeId`) REFERENCES `bikes`(`id`) ON UPDATE no action ON DELETE cascade
+);

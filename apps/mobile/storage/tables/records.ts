@@ -1,0 +1,98 @@
+import type { Model } from "@ebike/core/schemas/catalogue";
+import type { Baseline } from "@ebike/core/service/lastDone";
+import type { ServiceKind } from "@ebike/core/service/schedule";
+import type { Unit } from "@ebike/core/units";
+import { index, integer, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
+
+const syncColumns = {
+  id: text().primaryKey(),
+  updatedAt: integer().notNull(),
+  /** The account that the record belongs to; null for a guest's. */
+  ownerId: text(),
+  /** Changed here since the server last acknowledged it. */
+  pending: integer({ mode: "boolean" }).notNull(),
+};
+
+export const bikes = sqliteTable("bikes", {
+  ...syncColumns,
+  name: text().notNull(),
+  brand: text().notNull(),
+  model: text().notNull(),
+  purchaseDate: text().notNull(),
+  addedOn: text().notNull(),
+  startKm: real().notNull(),
+  units: text().$type<Unit>().notNull(),
+  batteryWh: integer(),
+  rangePerChargeKm: integer().notNull(),
+  baseline: text().$type<Baseline>().notNull(),
+  servicedOn: text(),
+  servicedKm: real(),
+  isMakerBike: integer({ mode: "boolean" }).notNull(),
+  serial: text(),
+  modelId: text(),
+  saleDate: text(),
+  warrantyEnd: text(),
+  makerModel: text({ mode: "json" }).$type<Model>(),
+  createdAt: integer().notNull(),
+});
+
+const bikeColumns = {
+  ...syncColumns,
+  bikeId: text()
+    .notNull()
+    .references(() => bikes.id, { onDelete: "cascade" }),
+};
+
+export const readings = sqliteTable(
+  "readings",
+  { ...bikeColumns, readingKm: real().notNull(), date: text().notNull(), createdAt: integer().notNull() },
+  (table) => [
+    index("readingsByDate").on(table.bikeId, table.date, table.readingKm),
+    index("readingsByKm").on(table.bikeId, table.readingKm, table.date),
+  ],
+);
+
+export const serviceItems = sqliteTable(
+  "serviceItems",
+  {
+    ...bikeColumns,
+    kind: text().$type<ServiceKind>().notNull(),
+    intervalKm: integer(),
+    intervalDays: integer(),
+  },
+  (table) => [index("serviceItemsByBike").on(table.bikeId)],
+);
+
+export const serviceRecords = sqliteTable(
+  "serviceRecords",
+  {
+    ...bikeColumns,
+    serviceItemId: text().notNull(),
+    doneDate: text().notNull(),
+    doneKm: real().notNull(),
+    notes: text().notNull(),
+    cost: real(),
+  },
+  (table) => [
+    index("serviceRecordsByItem").on(table.serviceItemId, table.doneDate, table.doneKm),
+    index("serviceRecordsByKm").on(table.bikeId, table.doneKm),
+  ],
+);
+
+export const impactSettings = sqliteTable("impactSettings", {
+  ...syncColumns,
+  carShare: real().notNull(),
+  fuelLPer100: real().notNull(),
+  fuelPrice: real().notNull(),
+  currency: text().notNull(),
+  carCo2KgPerL: real().notNull(),
+});
+
+export const recordTables = { bikes, serviceItems, readings, serviceRecords, impactSettings };
+export type RecordType = keyof typeof recordTables;
+
+/** What is left of a deleted record. A bike's marker stands for all of its records too. */
+export const deletions = sqliteTable("deletions", {
+  ...syncColumns,
+  type: text().$type<RecordType>().notNull(),
+});

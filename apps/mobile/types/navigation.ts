@@ -1,0 +1,44 @@
+import type { MakerFacts } from "@ebike/core/battery/warranty";
+import type { RequestKind } from "@ebike/core/service/schedule";
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type TabParams = {
+  Home: undefined;
+  Services: undefined;
+  Battery: undefined;
+  Shop: undefined;
+  Account: undefined;
+};
+
+export type StackParams = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+
+  // Bikes and service
+  Bikes: undefined;
+  BikeForm: { bikeId?: string; maker?: MakerFacts } | undefined;
+  Scan: { bikeId?: string } | undefined;
+  OdometerLog: { bikeId: string };
+  ServiceDetail: { itemId: string };
+  ServiceRecord: { itemId: string; recordId?: string };
+  Intervals: { itemId: string };
+  ServiceRequest: { bikeId: string; kind: RequestKind; requestId?: string };
+  ChargingAssumptions: { bikeId: string };
+
+  // Impact
+
+  // Shop
+
+  // Account
+};
+
+export type RouteProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads the routes from here
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- as above
+    interface RootParamList extends StackParams {}
+  }
+}

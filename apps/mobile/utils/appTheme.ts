@@ -1,0 +1,34 @@
+import { DefaultTheme, type Theme } from "@react-navigation/native";
+import { MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { palette } from "./palette";
+
+export const materialTheme: MD3Theme = {
+  ...MD3LightTheme,
+  colors: {
+    ...MD3LightTheme.colors,
+    primary: palette.blueFill,
+    onPrimary: palette.onFill,
+    primaryContainer: palette.blueTint,
+    secondaryContainer: palette.blueTint,
+    background: palette.page,
+    surface: palette.page,
+    surfaceVariant: palette.card,
+    onSurface: palette.text,
+    onSurfaceVariant: palette.mutedText,
+    outline: palette.border,
+    error: palette.redText,
+    backdrop: palette.scrim,
+  },
+};
+
+export const navigationTheme: Theme = {
+  ...DefaultTheme,
+  colors: {
+    primary: palette.blueText,
+    background: palette.page,
+    card: palette.page,
+    text: palette.text,
+    border: palette.track,
+    notification: palette.redText,
+  },
+};
