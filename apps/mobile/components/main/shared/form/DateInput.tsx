@@ -1,0 +1,75 @@
+import { toDate, toDay, type Day } from "@ebike/core/day";
+import DateTimePicker from "@react-native-community/datetimepicker";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, Platform, StyleSheet } from "react-native";
+import { TouchableRipple } from "react-native-paper";
+import { useToday } from "@/context/today";
+import { formatDay } from "@/utils/format";
+import { palette } from "@/utils/palette";
+import { AppText } from "../AppText";
+import { Icon } from "../Icon";
+import { Row } from "../Row";
+
+export interface DateInputProps {
+  label: string;
+  /** A day, or empty. */
+  value: string;
+  onChange: (value: string) => void;
+  min?: Day;
+  max?: Day;
+}
+
+/** Android shows the picker as a dialog; iOS unfolds a calendar under the field. */
+export function DateInput({ label, value, onChange, min, max }: DateInputProps): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [isOpen, setIsOpen] = useState(false);
+  const text = value === "" ? t("form.date") : formatDay(value);
+
+  function toggle(): void {
+    Keyboard.dismiss();
+    // The calendar reports no tap on the day that it already shows.
+    if (value === "") onChange(today);
+    setIsOpen(!isOpen);
+  }
+
+  function choose(_event: unknown, date: Date): void {
+    if (Platform.OS === "android") setIsOpen(false);
+    onChange(toDay(date));
+  }
+
+  return (
+    <>
+      <TouchableRipple
+        role="button"
+        aria-label={label}
+        aria-valuetext={text}
+        onPress={toggle}
+        style={styles.field}
+      >
+        <Row spread>
+          <AppText>{text}</AppText>
+          <Icon name="calendar" color={palette.mutedText} />
+        </Row>
+      </TouchableRipple>
+      {isOpen && (
+        <DateTimePicker
+          testID="date-picker"
+          mode="date"
+          display={Platform.OS === "ios" ? "inline" : "default"}
+          themeVariant="light"
+          value={toDate(value || today)}
+          minimumDate={min === undefined ? undefined : toDate(min)}
+          maximumDate={max === undefined ? undefined : toDate(max)}
+          onValueChange={choose}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { minHeight: 44, justifyContent: "center", borderBottomWidth: 1, borderBottomColor: palette.muted },
+});

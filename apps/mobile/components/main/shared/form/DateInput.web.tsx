@@ -1,0 +1,28 @@
+import type { CSSProperties, ReactNode } from "react";
+import { palette } from "@/utils/palette";
+import type { DateInputProps } from "./DateInput";
+
+export function DateInput({ label, value, onChange, min, max }: DateInputProps): ReactNode {
+  return (
+    <input
+      type="date"
+      aria-label={label}
+      value={value}
+      min={min}
+      max={max}
+      onChange={(event) => onChange(event.target.value)}
+      style={style}
+    />
+  );
+}
+
+const style: CSSProperties = {
+  minHeight: 44,
+  minWidth: 0,
+  padding: 0,
+  border: "none",
+  borderBottom: `1px solid ${palette.muted}`,
+  background: palette.clear,
+  color: palette.text,
+  font: "16px Roboto, system-ui, sans-serif",
+};
