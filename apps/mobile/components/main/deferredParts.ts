@@ -1,0 +1,24 @@
+// Everything that launch does not wait for. It is one chunk, fetched right after the first screen, so
+// every part of it is there when the connection goes.
+export { BackgroundWork } from "./Launch/BackgroundWork";
+
+// Bikes and service
+export { BatteryPage } from "./Battery/BatteryPage";
+export { ChargingAssumptionsPage } from "./Battery/ChargingAssumptionsPage";
+export { BikeFormPage } from "./Bike/BikeFormPage";
+export { BikesPage } from "./Bike/BikesPage";
+export { ServiceRequestPage } from "./Booking/ServiceRequestPage";
+export { OdometerLogPage } from "./Odometer/OdometerLogPage";
+export { ReadingSheet } from "./Odometer/ReadingSheet";
+export { ScanPage } from "./Scan/ScanPage";
+export { IntervalsPage } from "./Service/IntervalsPage";
+export { ServiceDetailPage } from "./Service/ServiceDetailPage";
+export { ServiceRecordPage } from "./Service/ServiceRecordPage";
+
+// Impact
+
+// Shop
+export { ShopPage } from "./Shop/ShopPage";
+
+// Account
+export { AccountPage } from "./Account/AccountPage";
