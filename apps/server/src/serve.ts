@@ -2,7 +2,9 @@ import { once } from "node:events";
 import { buildApp } from "./app";
 import { rootCause } from "./database/failures";
 import { openDatabase } from "./database/open";
+import { tidyEmbedded, UPKEEP_EVERY_MS } from "./database/upkeep";
 import type { Purpose } from "./demo/purpose";
+import { repeatWhileServing } from "./http/repeatWhileServing";
 import { WEB_BUILD_FOLDER } from "./locations";
 import { OperatorError } from "./operatorError";
 import type { Settings } from "./settings";
@@ -24,6 +26,7 @@ export async function serve(settings: Settings, purpose: Purpose): Promise<void>
       webFolder: WEB_BUILD_FOLDER,
       log: process.stderr,
     });
+    if (hold) repeatWhileServing(app, UPKEEP_EVERY_MS, () => tidyEmbedded(db));
     const url = await app.listen({ port: settings.PORT, host: settings.HOST }).catch((error: unknown) => {
       if (rootCause(error).code !== "EADDRINUSE") throw error;
       throw new OperatorError(`Port ${settings.PORT} is in use. Stop what uses it, or set PORT to another.`);

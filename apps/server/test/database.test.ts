@@ -1,0 +1,57 @@
+import { join } from "node:path";
+import { PGlite } from "@electric-sql/pglite";
+import { sql } from "drizzle-orm";
+import { describe, expect, it, onTestFinished } from "vitest";
+import { openDatabase } from "../src/database/open";
+import { tidyEmbedded } from "../src/database/upkeep";
+import { readSettings } from "../src/settings";
+import { createPostgresDatabase, freshEmbedded, queryPostgres } from "./support/freshDatabase";
+import { scratchDataDir } from "./support/scratchFolder";
+
+/** A database as an operator has one: the settings that name it, and a way in that passes by the server. */
+async function operatorsDatabase() {
+  if (process.env.TEST_DATABASE_URL) {
+    const { url, drop } = await createPostgresDatabase(process.env.TEST_DATABASE_URL);
+    onTestFinished(async () => void (await drop()));
+    return { settings: readSettings({ DATABASE_URL: url }), run: (text: string) => queryPostgres(url, text) };
+  }
+  const DATA_DIR = await scratchDataDir();
+  async function run(text: string) {
+    const client = await PGlite.create(join(DATA_DIR, "demo/database"));
+    return (await client.exec(text).finally(() => client.close())).at(-1)?.rows;
+  }
+  return { settings: readSettings({ DATA_DIR }), run };
+}
+
+describe("a database from a newer version", () => {
+  it("is refused and left untouched", async () => {
+    const { settings, run } = await operatorsDatabase();
+    await (await openDatabase(settings, "demo")).close();
+    await run(`
+      insert into drizzle.__drizzle_migrations (hash, created_at) values ('later', 9000000000000);
+      delete from database_purpose;
+      alter table models rename to bike_models`);
+    const everything = `
+      select table_name, query_to_xml(format('select xmin, * from %I.%I', table_schema, table_name), true, false, '')::text
+      from information_schema.tables where table_schema in ('public', 'drizzle') order by 1`;
+    const before = await run(everything);
+
+    await expect(openDatabase(settings, "demo")).rejects.toThrow("newer version");
+    expect(await run(everything)).toEqual(before);
+    expect(JSON.stringify(before)).toContain("DEMO-0001");
+  });
+});
+
+describe.skipIf(process.env.TEST_DATABASE_URL)("upkeep of the embedded database", () => {
+  it("gives back the space of deleted rows", async () => {
+    const { db, close } = await freshEmbedded();
+    onTestFinished(close);
+    const bytes = async () =>
+      (await db.execute(sql`select pg_relation_size('rate_windows') as bytes`)).rows[0]?.bytes;
+    await db.execute(sql`insert into rate_windows select n, 1, 0 from generate_series(1, 5000) n`);
+    await db.execute(sql`delete from rate_windows`);
+    expect(await bytes()).toBeGreaterThan(0);
+    await tidyEmbedded(db);
+    expect(await bytes()).toBe(0);
+  });
+});
