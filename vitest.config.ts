@@ -18,7 +18,7 @@ function project(
 export default defineConfig({
   resolve: { alias: { "@": fileURLToPath(new URL("apps/mobile", import.meta.url)) } },
   test: {
-    setupFiles: ["scripts/vitestSetup.ts"],
+    setupFiles: ["scripts/support/vitestSetup.ts"],
     // A new PGlite database takes seconds on a busy two-core machine.
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -1,0 +1,5 @@
+import { build } from "../support/build";
+import { commandArguments, run } from "../support/run";
+
+await build();
+await run("playwright", ["test", "--project=e2e", ...commandArguments]);

@@ -1,0 +1,34 @@
+// Runs scripts/commands/<name>.ts. Plain JavaScript, because in a fresh clone nothing is installed yet.
+import { spawnSync } from "node:child_process";
+import { createHash } from "node:crypto";
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from "node:fs";
+import { dirname } from "node:path";
+
+const STAMP = "node_modules/.cache/installed";
+// Only the tests need a compiled add-on and they build it themselves, so running the app needs no compiler.
+const INSTALL = "npm install --no-save --ignore-scripts --include=dev --no-audit --no-fund --loglevel=error";
+
+function installIfStale() {
+  const wanted = createHash("sha256").update(readFileSync("package-lock.json")).digest("hex");
+  if (existsSync(STAMP) && readFileSync(STAMP, "utf8") === wanted) return;
+
+  console.error("Installing packages…");
+  const { status } = spawnSync(INSTALL, { shell: true, stdio: ["inherit", process.stderr, "inherit"] });
+  if (status !== 0) process.exit(status ?? 1);
+  mkdirSync(dirname(STAMP), { recursive: true });
+  writeFileSync(STAMP, wanted);
+}
+
+process.chdir(dirname(import.meta.dirname));
+installIfStale();
+
+const [command] = process.argv.splice(2, 1);
+const { register } = await import("tsx/esm/api");
+register();
+try {
+  await import(`./commands/${command}.ts`);
+} catch (error) {
+  // A program that failed has printed its own reason, which a stack trace would only bury.
+  console.error(error.shortMessage ?? error);
+  process.exit(1);
+}

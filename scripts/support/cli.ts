@@ -1,0 +1,2 @@
+/** The built `ebike-tracker` command. */
+export const CLI = "dist/cli.js";
