@@ -61,12 +61,16 @@ describe("GET /registrations/{serial}", () => {
 
 describe("direct edits by staff", () => {
   it("reach riders at once, for a retired model too", async () => {
+    await served();
     await server.db.execute(sql`update models set retired = true where id = 'city'`);
     await server.db.execute(
       sql`update model_intervals set interval_km = 999 where model_id = 'city' and kind = 'basic'`,
     );
     const city = (await served()).find(({ id }) => id === "city");
     expect(city?.schedule[0]).toEqual({ kind: "basic", intervalKm: 999, intervalDays: 210 });
+
+    await server.db.execute(sql`delete from model_intervals where model_id = 'city' and kind = 'tires'`);
+    expect((await served()).find(({ id }) => id === "city")?.schedule).toHaveLength(4);
   });
 
   it.each([

@@ -16,13 +16,11 @@ const compatibleProductIds = sql<string[]>`to_json(array(
   select product_id from ${modelProducts} where model_id = models.id order by product_id limit 1000))`;
 
 /** One statement, so that it never sees half of an import. */
-export function modelReader(db: Database): () => Promise<StoredModel[]> {
-  const query = db
+export function listModels(db: Database): Promise<StoredModel[]> {
+  return db
     .select({ ...getTableColumns(models), schedule, compatibleProductIds })
     .from(models)
-    .orderBy(models.id)
-    .prepare("list_models");
-  return () => query.execute();
+    .orderBy(models.id);
 }
 
 /** Adds the model or replaces it whole. Call it in a transaction. */

@@ -1,19 +1,27 @@
 import { modelSchema, registrationSchema } from "@ebike/core/schemas/catalogue";
 import { eq, sql } from "drizzle-orm";
+import type { FastifyReply } from "fastify";
 import { z } from "zod";
+import { keptUntilEdited } from "../database/keptUntilEdited";
 import type { Api, AppContext } from "../domain";
 import { ApiError } from "../http/apiError";
 import { clientAddress } from "../rateLimit/clientAddress";
 import { rateLimiter, type RateRule } from "../rateLimit/limiter";
-import { modelReader } from "./modelStore";
-import { registrations } from "./tables";
+import { listModels } from "./modelStore";
+import { modelIntervals, modelProducts, models, registrations } from "./tables";
 
 // Each app asks about each of its maker bikes at launch, and many phones can share one address.
 export const LOOK_UP_RULE: RateRule = { name: "look-up", max: 300, windowMs: 10 * 60_000 };
 
+const modelListSchema = z.array(modelSchema);
+
 export function addCatalogueRoutes(api: Api, context: AppContext): void {
+  const { db } = context;
+  const modelsAsJson = keptUntilEdited(db, [models, modelIntervals, modelProducts], async () =>
+    JSON.stringify(modelListSchema.parse(await listModels(db))),
+  );
   const lookUps = rateLimiter(context, LOOK_UP_RULE);
-  const findRegistration = context.db
+  const findRegistration = db
     .select()
     .from(registrations)
     .where(eq(registrations.serial, sql.placeholder("serial")))
@@ -21,8 +29,8 @@ export function addCatalogueRoutes(api: Api, context: AppContext): void {
 
   api.get(
     "/models",
-    { schema: { summary: "Every model, retired ones included", response: { 200: z.array(modelSchema) } } },
-    modelReader(context.db),
+    { schema: { summary: "Every model, retired ones included", response: { 200: modelListSchema } } },
+    async (_request, reply: FastifyReply) => reply.type("application/json").send(await modelsAsJson()),
   );
 
   api.get(
