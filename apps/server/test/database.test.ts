@@ -1,3 +1,4 @@
+import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { PGlite } from "@electric-sql/pglite";
 import { sql } from "drizzle-orm";
@@ -42,8 +43,14 @@ describe("a database from a newer version", () => {
   });
 });
 
-describe.skipIf(process.env.TEST_DATABASE_URL)("upkeep of the embedded database", () => {
-  it("gives back the space of deleted rows", async () => {
+describe.skipIf(process.env.TEST_DATABASE_URL)("the embedded database", () => {
+  it("is refused in the file format of a later PostgreSQL", async () => {
+    const { settings } = await operatorsDatabase();
+    await writeFile(join(settings.DATA_DIR, "demo/database/PG_VERSION"), "99\n");
+    await expect(openDatabase(settings, "demo")).rejects.toThrow("newer version");
+  });
+
+  it("gives back the space of deleted rows when tidied", async () => {
     const { db, close } = await freshEmbedded();
     onTestFinished(close);
     const bytes = async () =>

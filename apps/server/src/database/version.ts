@@ -6,6 +6,10 @@ import type { Database } from "./database";
 
 export const MIGRATIONS = { migrationsFolder: MIGRATIONS_FOLDER };
 
+export const NEWER_DATABASE =
+  "This database was written by a newer version of ebike-tracker, and has been left untouched. " +
+  "Install that version, or name another DATA_DIR or DATABASE_URL.";
+
 async function appliedMigrations(db: Database): Promise<number[]> {
   const journal = await db.execute(
     sql`select 1 where to_regclass('drizzle.__drizzle_migrations') is not null`,
@@ -19,8 +23,5 @@ async function appliedMigrations(db: Database): Promise<number[]> {
 export async function refuseNewerDatabase(db: Database): Promise<void> {
   const known = new Set(readMigrationFiles(MIGRATIONS).map(({ folderMillis }) => folderMillis));
   if ((await appliedMigrations(db)).every((migration) => known.has(migration))) return;
-  throw new OperatorError(
-    "This database was written by a newer version of ebike-tracker, and has been left untouched. " +
-      "Install that version, or name another DATA_DIR or DATABASE_URL.",
-  );
+  throw new OperatorError(NEWER_DATABASE);
 }
