@@ -1,0 +1,2 @@
+export const openURL = jest.fn(async () => true);
+export const openSettings = jest.fn(async () => {});

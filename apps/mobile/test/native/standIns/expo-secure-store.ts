@@ -1,0 +1,5 @@
+import { phone } from "../support/phone";
+
+export const getItemAsync = jest.fn(async (key) => phone.keychain.get(key) ?? null);
+export const setItemAsync = jest.fn(async (key, value) => void phone.keychain.set(key, value));
+export const deleteItemAsync = jest.fn(async (key) => void phone.keychain.delete(key));

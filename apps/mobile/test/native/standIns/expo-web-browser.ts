@@ -1,0 +1,3 @@
+export const openBrowserAsync = jest.fn(async () => ({
+  type: process.env.EXPO_OS === "ios" ? "cancel" : "opened",
+}));

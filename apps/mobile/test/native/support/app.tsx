@@ -1,0 +1,51 @@
+import { act, cleanupAsync, renderAsync, screen } from "@testing-library/react-native";
+import { AppState } from "react-native";
+import "@/utils/i18n";
+import { App } from "@/app/App";
+// Compiled now, so that no test's wait has to cover it.
+import "@/components/main/deferredParts";
+import { closeDatabases } from "./nativeSqlite";
+import { phone } from "./phone";
+
+export { phone };
+
+/** Ends the app as the system would, leaving what it has stored. */
+export async function closeApp() {
+  await cleanupAsync();
+  closeDatabases();
+}
+
+/** Starts the whole app and waits for its first screen. A second call is a relaunch on the same data. */
+export async function launchApp() {
+  await closeApp();
+  await renderAsync(<App />);
+  await screen.findAllByRole("heading");
+}
+
+function emit(event, detail) {
+  return act(async () => void phone.events.emit(event, detail));
+}
+
+/** Leaves the app and comes back to it. */
+export async function returnToApp() {
+  for (const state of ["background", "active"] as const) {
+    AppState.currentState = state;
+    await emit("app change", state);
+  }
+}
+
+export function setOnline(isOnline) {
+  phone.isOnline = isOnline;
+  return emit("connection", { isConnected: isOnline });
+}
+
+export function showQrCode(data) {
+  return emit("barcode", { type: "qr", data });
+}
+
+/** Takes a request from `phone.notifications`. With the app closed, the next launch gets the tap. */
+export function tapNotification(request) {
+  phone.notifications.delete(request.identifier);
+  phone.lastNotificationTap = { notification: { request } };
+  return emit("notification tap", phone.lastNotificationTap);
+}

@@ -1,0 +1,3 @@
+export default function stopApi() {
+  return globalThis.demoServer.stop();
+}
