@@ -2,12 +2,19 @@ export type DecimalMark = "." | ",";
 
 // Groups of three, or the South Asian groups of two before the last three.
 const WHOLE_PART = /^(?:\d*|[1-9]\d{0,2}([., ])\d{3}(?:\1\d{3})*|[1-9]\d?(?:,\d{2})+,\d{3})$/;
-const ARABIC_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
+// The zeros of the scripts that some locale uses by default: Arabic, Persian, Devanagari, Bengali, Burmese.
+const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0x1040];
+
+function plainDigit(digit: string): string {
+  return String(
+    ZEROS.map((zero) => digit.charCodeAt(0) - zero).find((value) => value >= 0 && value <= 9) ?? digit,
+  );
+}
 
 function plainSymbols(text: string): string {
   return text
     .normalize("NFKC")
-    .replace(ARABIC_DIGIT, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/[\u0660-\u1049]/g, plainDigit)
     .replace(/\u066b/g, ".")
     .replace(/[\s'’\u066c]+/g, " ")
     .replace(/−/g, "-")
