@@ -1,6 +1,7 @@
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { CrashBoundary } from "@/components/main/Crash/CrashBoundary";
 import { LaunchGate } from "@/components/main/Launch/LaunchGate";
 import { AppProviders } from "./AppProviders";
 import { RootNavigator } from "./RootNavigator";
@@ -12,7 +13,9 @@ export function App(): ReactNode {
       <LaunchGate>
         {(opened) => (
           <AppProviders {...opened}>
-            <RootNavigator />
+            <CrashBoundary>
+              <RootNavigator />
+            </CrashBoundary>
           </AppProviders>
         )}
       </LaunchGate>

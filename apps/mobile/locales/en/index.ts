@@ -3,6 +3,7 @@ export * from "./battery";
 export * from "./bike";
 export * from "./booking";
 export * from "./common";
+export * from "./crash";
 export * from "./home";
 export * from "./impact";
 export * from "./odometer";
