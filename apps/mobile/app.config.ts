@@ -1,5 +1,5 @@
 import type { ExpoConfig } from "expo/config";
-import { withEntitlementsPlist } from "expo/config-plugins";
+import { withEntitlementsPlist } from "expo/config-plugins.js";
 
 const APP_ID = process.env.APP_ID || "com.example.ebiketracker";
 const BLUE = "#1976D2";
