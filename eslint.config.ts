@@ -71,6 +71,7 @@ export default defineConfig(
     rules: { "expo/no-dynamic-env-var": "off", "expo/no-env-var-destructuring": "off" },
   },
   { files: ["apps/mobile/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
+  { files: ["**/*.cjs"], languageOptions: { globals: { __dirname: "readonly" } } },
   { files: TESTS, rules: { "@typescript-eslint/explicit-function-return-type": "off" } },
   {
     // Jest's module factories are hoisted above imports, so they have to require.

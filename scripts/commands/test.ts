@@ -43,7 +43,7 @@ await step("Rules, storage and server", "vitest", [
   `--outputFile=${reportFile}`,
 ]);
 await step("App under the iOS and Android presets", "jest", [
-  "--config=apps/mobile/jest.config.js",
+  "--config=apps/mobile/jest.config.cjs",
   "--json",
   `--outputFile=${reportFile}`,
 ]);

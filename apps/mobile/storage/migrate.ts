@@ -1,5 +1,5 @@
 import type { Connection } from "./connection";
-import MIGRATIONS from "./migrations/scripts.json";
+import MIGRATIONS from "./migrations/scripts.json" with { type: "json" };
 
 export class NewerDatabaseError extends Error {}
 

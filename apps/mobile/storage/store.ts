@@ -2,7 +2,7 @@ import { toDay, type Day } from "@ebike/core/day";
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 import type { Connection, SqlValue } from "./connection";
 import { migrateFrom, readVersion } from "./migrate";
-import MIGRATIONS from "./migrations/scripts.json";
+import MIGRATIONS from "./migrations/scripts.json" with { type: "json" };
 
 export type Db = SqliteRemoteDatabase;
 
