@@ -1,3 +1,20 @@
+CREATE TABLE "tokens" (
+	"hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"recovery_hash" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"last_seq" bigint DEFAULT 0 NOT NULL,
+	"stored_bytes" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
 CREATE TABLE "model_intervals" (
 	"model_id" text NOT NULL,
 	"kind" text NOT NULL,
@@ -72,8 +89,25 @@ CREATE TABLE "service_requests" (
 	"odometer_km" double precision NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "records" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"bike_id" uuid,
+	"seq" bigint NOT NULL,
+	"updated_at" bigint NOT NULL,
+	"body" text,
+	"clamped" text[],
+	CONSTRAINT "records_id_user_id_type_pk" PRIMARY KEY("id","user_id","type")
+);
+--> statement-breakpoint
+ALTER TABLE "tokens" ADD CONSTRAINT "tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "model_intervals" ADD CONSTRAINT "model_intervals_model_id_models_id_fk" FOREIGN KEY ("model_id") REFERENCES "public"."models"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "model_products" ADD CONSTRAINT "model_products_model_id_models_id_fk" FOREIGN KEY ("model_id") REFERENCES "public"."models"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "registrations" ADD CONSTRAINT "registrations_model_id_models_id_fk" FOREIGN KEY ("model_id") REFERENCES "public"."models"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "records" ADD CONSTRAINT "records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "tokens_by_user" ON "tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "service_requests_by_user" ON "service_requests" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "service_requests_by_arrival" ON "service_requests" USING btree ("received_at");
+CREATE INDEX "service_requests_by_arrival" ON "service_requests" USING btree ("received_at");--> statement-breakpoint
+CREATE INDEX "records_by_seq" ON "records" USING btree ("user_id","seq");

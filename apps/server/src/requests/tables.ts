@@ -1,12 +1,13 @@
 import { REQUEST_KINDS, SERVICE_KINDS } from "@ebike/core/service/schedule";
 import { date, doublePrecision, index, pgTable, text, timestamp, uuid } from "drizzle-orm/pg-core";
+import { users } from "../accounts/tables";
 
 export const serviceRequests = pgTable(
   "service_requests",
   {
     id: uuid().primaryKey(),
     /** Null for a guest. */
-    userId: uuid(),
+    userId: uuid().references(() => users.id, { onDelete: "cascade" }),
     receivedAt: timestamp({ withTimezone: true }).notNull(),
     bikeId: uuid().notNull(),
     kind: text({ enum: REQUEST_KINDS }).notNull(),
