@@ -4,7 +4,7 @@ const { getAndroidPreset, getIOSPreset } = require("jest-expo/config");
 
 const TESTS = join(__dirname, "test/native");
 /** Packages that come as ES modules, beyond those that the presets already compile. */
-const ES_MODULES = "country-to-currency|uuid|react-error-boundary|@sentry";
+const ES_MODULES = "country-to-currency|uuid|react-error-boundary|@exodus|@sentry";
 
 // A file in standIns/ replaces the package of its name.
 const standIns = Object.fromEntries(

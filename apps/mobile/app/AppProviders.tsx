@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { ThemeProvider } from "react-native-paper";
 import { ConfirmationHost } from "@/components/main/shared/ConfirmationHost";
 import { ToastHost } from "@/components/main/shared/ToastHost";
+import { AccountProvider } from "@/context/account";
 import { PreferencesProvider } from "@/context/preferences";
 import { StoreContext } from "@/context/store";
 import { TodayProvider } from "@/context/today";
@@ -23,7 +24,9 @@ export function AppProviders({
           <PreferencesProvider stored={preferences}>
             <TodayProvider>
               <ThemeProvider theme={materialTheme}>
-                <ConfirmationHost>{children}</ConfirmationHost>
+                <AccountProvider>
+                  <ConfirmationHost>{children}</ConfirmationHost>
+                </AccountProvider>
                 <ToastHost />
               </ThemeProvider>
             </TodayProvider>

@@ -34,4 +34,9 @@ export const stackRoutes: { [Name in Exclude<keyof StackParams, "Tabs">]: Compon
     // Shop
 
     // Account
+    RecoveryCode: deferredPage("RecoveryCodePage"),
+    ReplaceRecoveryCode: deferredPage("ReplaceRecoveryCodePage"),
+    ResetPassword: deferredPage("ResetPasswordPage"),
+    SignIn: deferredPage("SignInPage"),
+    SignUp: deferredPage("SignUpPage"),
   };

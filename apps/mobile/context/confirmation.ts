@@ -5,6 +5,8 @@ export interface Question {
   title: string;
   detail?: string;
   confirmLabel: string;
+  /** "Cancel" unless given. */
+  declineLabel?: string;
   isDestructive?: boolean;
 }
 

@@ -1,7 +1,8 @@
+import type { RecordType } from "@ebike/core/sync/recordTypes";
 import { eq, sql } from "drizzle-orm";
 import type { Db, Tx } from "./store";
 import { activeAccount } from "./tables/account";
-import { deletions, recordTables, type RecordType } from "./tables/records";
+import { deletions, recordTables } from "./tables/records";
 
 type Row<T extends RecordType> = (typeof recordTables)[T]["$inferSelect"];
 export type NewRecord<T extends RecordType> = Omit<Row<T>, "updatedAt" | "pending">;

@@ -14,6 +14,8 @@ export interface Surroundings {
 /** One transaction, and the moment at which it happens. */
 export interface Tx {
   db: Db;
+  /** For bulk writes, where building the query would cost more than running it. */
+  connection: Connection;
   now: number;
   today: Day;
   newId: () => string;
@@ -63,7 +65,7 @@ export async function openStore(connection: Connection, { clock, newId }: Surrou
   function writeQuietly<T>(work: (tx: Tx) => Promise<T>): Promise<T> {
     return inTurn(() => {
       const now = clock();
-      return inTransaction(connection, () => work({ db, now, today: toDay(now), newId }));
+      return inTransaction(connection, () => work({ db, connection, now, today: toDay(now), newId }));
     });
   }
 

@@ -31,6 +31,11 @@ export type StackParams = {
   // Shop
 
   // Account
+  SignIn: undefined;
+  SignUp: undefined;
+  ResetPassword: { email: string };
+  ReplaceRecoveryCode: undefined;
+  RecoveryCode: { recoveryCode: string };
 };
 
 export type RouteProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

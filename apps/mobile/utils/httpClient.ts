@@ -4,11 +4,32 @@ import { apiAddress } from "@/device/apiAddress";
 
 const TIMEOUT_MS = 15_000;
 
+export interface Authoriser {
+  /** The Authorization header, or nothing for a guest. */
+  header(): Promise<string | undefined>;
+  /** Told which header earned a 401, before the call rejects. */
+  onRefused(header: string, refusal: Refusal): Promise<void>;
+}
+
+const authorisers = new WeakMap<AxiosInstance, Authoriser>();
+
+export function setAuthoriser(client: AxiosInstance, authoriser: Authoriser): void {
+  authorisers.set(client, authoriser);
+}
+
 export function createHttpClient(baseURL: string | undefined): AxiosInstance {
   const client = create({ baseURL, timeout: TIMEOUT_MS });
-  client.interceptors.request.use((config) => {
+  client.interceptors.request.use(async (config) => {
     if (baseURL === undefined) throw new Error("This build has no server address");
+    const header = config.headers.Authorization ?? (await authorisers.get(client)?.header());
+    if (header) config.headers.setAuthorization(header);
     return config;
+  });
+  client.interceptors.response.use(null, async (error: unknown) => {
+    const refusal = refusalOf(error);
+    const header = isAxiosError(error) && error.config?.headers.Authorization;
+    if (refusal?.status === 401 && header) await authorisers.get(client)?.onRefused(String(header), refusal);
+    throw error;
   });
   return client;
 }

@@ -22,3 +22,8 @@ export { ShopPage } from "./Shop/ShopPage";
 
 // Account
 export { AccountPage } from "./Account/AccountPage";
+export { RecoveryCodePage } from "./Account/RecoveryCodePage";
+export { ReplaceRecoveryCodePage } from "./Account/ReplaceRecoveryCodePage";
+export { ResetPasswordPage } from "./Account/ResetPasswordPage";
+export { SignInPage } from "./Account/SignInPage";
+export { SignUpPage } from "./Account/SignUpPage";

@@ -1,5 +1,21 @@
 CREATE TABLE `activeAccount` (
-	`userId` text PRIMARY KEY NOT NULL
+	`userId` text PRIMARY KEY NOT NULL,
+	`email` text NOT NULL,
+	`signInId` text NOT NULL,
+	`cursor` integer NOT NULL,
+	`syncedAt` integer
+);
+--> statement-breakpoint
+CREATE TABLE `parkedRecords` (
+	`position` integer PRIMARY KEY NOT NULL,
+	`type` text NOT NULL,
+	`bikeId` text NOT NULL,
+	`records` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `uncheckedBikes` (
+	`bikeId` text PRIMARY KEY NOT NULL,
+	FOREIGN KEY (`bikeId`) REFERENCES `bikes`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE TABLE `bikes` (
@@ -29,13 +45,15 @@ CREATE TABLE `bikes` (
 );
 --> statement-breakpoint
 CREATE TABLE `deletions` (
-	`id` text PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
 	`updatedAt` integer NOT NULL,
 	`ownerId` text,
 	`pending` integer NOT NULL,
 	`type` text NOT NULL
 );
 --> statement-breakpoint
+CREATE UNIQUE INDEX `deletionsById` ON `deletions` (`id`,`type`,`ownerId`);--> statement-breakpoint
+CREATE INDEX `unsentDeletions` ON `deletions` (`ownerId`) WHERE pending = 1;--> statement-breakpoint
 CREATE TABLE `impactSettings` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,
@@ -62,6 +80,7 @@ CREATE TABLE `readings` (
 --> statement-breakpoint
 CREATE INDEX `readingsByDate` ON `readings` (`bikeId`,`date`,`readingKm`);--> statement-breakpoint
 CREATE INDEX `readingsByKm` ON `readings` (`bikeId`,`readingKm`,`date`);--> statement-breakpoint
+CREATE INDEX `unsentReadings` ON `readings` (`ownerId`) WHERE pending = 1;--> statement-breakpoint
 CREATE TABLE `serviceItems` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,
@@ -91,6 +110,7 @@ CREATE TABLE `serviceRecords` (
 --> statement-breakpoint
 CREATE INDEX `serviceRecordsByItem` ON `serviceRecords` (`serviceItemId`,`doneDate`,`doneKm`);--> statement-breakpoint
 CREATE INDEX `serviceRecordsByKm` ON `serviceRecords` (`bikeId`,`doneKm`);--> statement-breakpoint
+CREATE INDEX `unsentServiceRecords` ON `serviceRecords` (`ownerId`) WHERE pending = 1;--> statement-breakpoint
 CREATE TABLE `reminderLedger` (
 	`itemId` text NOT NULL,
 	`cycle` text NOT NULL,

@@ -1,8 +1,19 @@
 import type { Model } from "@ebike/core/schemas/catalogue";
 import type { Baseline } from "@ebike/core/service/lastDone";
 import type { ServiceKind } from "@ebike/core/service/schedule";
+import type { RecordType } from "@ebike/core/sync/recordTypes";
 import type { Unit } from "@ebike/core/units";
-import { index, integer, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
+import { sql } from "drizzle-orm";
+import {
+  index,
+  integer,
+  real,
+  sqliteTable,
+  text,
+  uniqueIndex,
+  type IndexBuilder,
+  type SQLiteColumn,
+} from "drizzle-orm/sqlite-core";
 
 const syncColumns = {
   id: text().primaryKey(),
@@ -12,6 +23,14 @@ const syncColumns = {
   /** Changed here since the server last acknowledged it. */
   pending: integer({ mode: "boolean" }).notNull(),
 };
+
+/** Written out in full, as SQLite uses a partial index only for a query that repeats its condition. */
+export const IS_PENDING = sql`pending = 1`;
+
+/** Lets a sync find what is unsent without reading a long history. */
+function unsentIndex(name: string, ownerId: SQLiteColumn): IndexBuilder {
+  return index(name).on(ownerId).where(IS_PENDING);
+}
 
 export const bikes = sqliteTable("bikes", {
   ...syncColumns,
@@ -49,6 +68,7 @@ export const readings = sqliteTable(
   (table) => [
     index("readingsByDate").on(table.bikeId, table.date, table.readingKm),
     index("readingsByKm").on(table.bikeId, table.readingKm, table.date),
+    unsentIndex("unsentReadings", table.ownerId),
   ],
 );
 
@@ -76,6 +96,7 @@ export const serviceRecords = sqliteTable(
   (table) => [
     index("serviceRecordsByItem").on(table.serviceItemId, table.doneDate, table.doneKm),
     index("serviceRecordsByKm").on(table.bikeId, table.doneKm),
+    unsentIndex("unsentServiceRecords", table.ownerId),
   ],
 );
 
@@ -89,10 +110,18 @@ export const impactSettings = sqliteTable("impactSettings", {
 });
 
 export const recordTables = { bikes, serviceItems, readings, serviceRecords, impactSettings };
-export type RecordType = keyof typeof recordTables;
 
 /** What is left of a deleted record. A bike's marker stands for all of its records too. */
-export const deletions = sqliteTable("deletions", {
-  ...syncColumns,
-  type: text().$type<RecordType>().notNull(),
-});
+export const deletions = sqliteTable(
+  "deletions",
+  {
+    ...syncColumns,
+    // A restored file can give two owners the same id, and each may delete theirs.
+    id: text().notNull(),
+    type: text().$type<RecordType>().notNull(),
+  },
+  (table) => [
+    uniqueIndex("deletionsById").on(table.id, table.type, table.ownerId),
+    unsentIndex("unsentDeletions", table.ownerId),
+  ],
+);

@@ -1,5 +1,6 @@
 import { hash } from "node:crypto";
 import type { Push, SyncedRecord } from "@ebike/core/schemas/sync";
+import { bikeIdOf } from "@ebike/core/sync/recordSets";
 import type { RecordType } from "@ebike/core/sync/recordTypes";
 import { clampStamp, supersedes } from "@ebike/core/sync/versions";
 import type { StoredRecord } from "./tables";
@@ -13,10 +14,6 @@ export interface Verdict {
   /** What the sender must take in place of what it sent. */
   corrections: StoredRecord[];
   addedBytes: number;
-}
-
-export function bikeIdOf(record: SyncedRecord): string | null {
-  return "bikeId" in record ? record.bikeId : null;
 }
 
 function bytesOf(stored: StoredRecord | undefined): number {

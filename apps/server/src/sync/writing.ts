@@ -1,12 +1,13 @@
 import type { Push } from "@ebike/core/schemas/sync";
 import { ACCOUNT_BYTES, MEGABYTE } from "@ebike/core/sync/limits";
+import { bikeIdOf } from "@ebike/core/sync/recordSets";
 import type { RecordType } from "@ebike/core/sync/recordTypes";
 import { sql, type Param } from "drizzle-orm";
 import { accountGone } from "../accounts/signedIn";
 import type { Database } from "../database/database";
 import type { AppContext } from "../domain";
 import { ApiError } from "../http/apiError";
-import { bikeIdOf, judgePush, type Verdict } from "./judgePush";
+import { judgePush, type Verdict } from "./judgePush";
 import { recordSetJson } from "./storedJson";
 import type { StoredRecord } from "./tables";
 

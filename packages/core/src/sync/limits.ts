@@ -11,3 +11,4 @@ export const ACCOUNT_BYTES = 32 * MEGABYTE;
 
 /** Above `ACCOUNT_BYTES`, so that the export of a full account can be restored. */
 export const EXPORT_FILE_BYTES = 50 * MEGABYTE;
+export const EXPORT_FILE_BIKES = 500;

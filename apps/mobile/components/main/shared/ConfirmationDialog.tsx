@@ -34,7 +34,11 @@ export function ConfirmationDialog({ question, onAnswer }: Props): ReactNode {
               danger={question.isDestructive}
               onPress={() => onAnswer(true)}
             />
-            <PillButton look="text" label={t("common.cancel")} onPress={() => onAnswer(false)} />
+            <PillButton
+              look="text"
+              label={question.declineLabel ?? t("common.cancel")}
+              onPress={() => onAnswer(false)}
+            />
           </Stack>
         </Stack>
       </ScrollView>
