@@ -1,2 +1,4 @@
 /** A phone runs one copy of the app, so there is never another to wait for. */
-export async function becomeSoleInstance(_onWaiting: () => void): Promise<void> {}
+export function asSoleInstance<T>(open: () => Promise<T>, _onWaiting: () => void): Promise<T> {
+  return open();
+}

@@ -2,7 +2,7 @@ import { QueryClient } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useEffect, useState } from "react";
 import { systemClock } from "@/device/clock";
-import { becomeSoleInstance } from "@/device/soleInstance";
+import { asSoleInstance } from "@/device/soleInstance";
 import { openConnection } from "@/device/sqlite";
 import { NewerDatabaseError } from "@/storage/migrate";
 import { readPreferences, type Preferences } from "@/storage/preferences";
@@ -20,8 +20,7 @@ export type LaunchProblem = "elsewhere" | "newer" | "failed";
 export type Launch = { state: "opening" } | { state: LaunchProblem } | ({ state: "open" } & OpenedApp);
 
 async function openApp(onWaiting: () => void): Promise<OpenedApp> {
-  await becomeSoleInstance(onWaiting);
-  const [connection, preferences] = await Promise.all([openConnection(), readPreferences()]);
+  const [connection, preferences] = await Promise.all([asSoleInstance(openConnection, onWaiting), readPreferences()]);
   const store = await openStore(connection, { clock: systemClock, newId: () => randomUUID() });
   const queryClient = new QueryClient({
     defaultOptions: {

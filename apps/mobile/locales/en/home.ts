@@ -1,7 +1,7 @@
 export const home = {
   attention: "Needs attention",
   allClear: "All clear",
-  allClearDetail: "This bike needs nothing today.",
+  allClearDetail: "Nothing is due by distance or by time.",
   nextUp: "Next up",
   expectedBy: "By {{day}} at the latest",
   expectedAround: "Around {{day}}, estimated from your pace",

@@ -1,8 +1,8 @@
 export const odometer = {
   label: "Odometer",
   update: "Update",
-  asOf: "Odometer on {{day}}",
-  asOfToday: "Odometer today",
+  asOf: "As of {{day}}",
+  asOfToday: "As of today",
   stale: "This figure is {{days}} old. Enter today's so that nothing due is missed.",
   forecastPassed: "At your usual pace a service is due by now. Enter today's figure to check.",
   sheet: "Update Odometer",

@@ -31,7 +31,7 @@ export const service = {
     added: "No record yet: counting from {{day}} at {{distance}}",
     never: "Never done: counting from new, {{day}}",
   },
-  forecast: "Estimate at your pace: distance limit around {{day}}",
+  forecast: "Estimate at your pace: distance limit on {{day}}",
   markDone: "Mark done",
   markedDone: "{{item}} marked done",
   editRecord: "Edit record",

@@ -20,8 +20,8 @@ export function BatteryPage(): ReactNode {
           <CapacityCard tracked={tracked} />
           <BatteryFigures tracked={tracked} />
           <CapacityCurveCard tracked={tracked} />
-          <CareTips />
           {!tracked.bike.isMakerBike && <RegisterBikeButton bikeId={tracked.bike.id} />}
+          <CareTips />
         </>
       )}
     </SelectedBikePage>

@@ -8,6 +8,8 @@ import { AttentionCard } from "./AttentionCard";
 export function AttentionList({ tracked }: { tracked: TrackedBike }): ReactNode {
   const { t } = useTranslation();
   if (tracked.attention.length === 0) {
+    // An all-clear would contradict the prompt above it.
+    if (tracked.odometerPrompt === "forecastPassed") return null;
     return (
       <Notice tone="good" icon="check-circle" title={t("home.allClear")} detail={t("home.allClearDetail")} />
     );

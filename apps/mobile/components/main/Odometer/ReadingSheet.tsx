@@ -73,7 +73,7 @@ export function ReadingSheet({ task, bike, onClose }: Props): ReactNode {
         onSubmitEditing={submit.run}
       />
       <Row spread gap={0}>
-        <AppText kind="label" tone="info" aria-live="polite">
+        <AppText kind="label" aria-live="polite">
           {neighbours ? describeGain(typedReading, neighbours, setting) : " "}
         </AppText>
         {errors.reading?.message === t("odometer.goesDown") && (

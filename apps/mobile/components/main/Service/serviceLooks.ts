@@ -6,7 +6,7 @@ import type { Tone } from "@/utils/palette";
 export const STATUS_LOOKS: Record<ServiceStatus, { tone: Tone; icon: IconName; strong: boolean }> = {
   ok: { tone: "good", icon: "check-circle", strong: false },
   dueSoon: { tone: "warning", icon: "clock-outline", strong: false },
-  due: { tone: "warning", icon: "clock-alert", strong: true },
+  due: { tone: "warning", icon: "bell-ring", strong: true },
   overdue: { tone: "danger", icon: "alert-circle", strong: true },
 };
 
