@@ -81,6 +81,7 @@ CREATE TABLE `readings` (
 CREATE INDEX `readingsByDate` ON `readings` (`bikeId`,`date`,`readingKm`);--> statement-breakpoint
 CREATE INDEX `readingsByKm` ON `readings` (`bikeId`,`readingKm`,`date`);--> statement-breakpoint
 CREATE INDEX `unsentReadings` ON `readings` (`ownerId`) WHERE pending = 1;--> statement-breakpoint
+CREATE INDEX `readingsByMonth` ON `readings` (`bikeId`,substr(date,1,7),`readingKm`,`date`);--> statement-breakpoint
 CREATE TABLE `serviceItems` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,

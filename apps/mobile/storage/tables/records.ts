@@ -62,6 +62,9 @@ const bikeColumns = {
     .references(() => bikes.id, { onDelete: "cascade" }),
 };
 
+// One expression, in pieces because drizzle-kit would split it at its commas and quote each as a column.
+const monthOfDate = [sql`substr(date`, sql`1`, sql`7)`];
+
 export const readings = sqliteTable(
   "readings",
   { ...bikeColumns, readingKm: real().notNull(), date: text().notNull(), createdAt: integer().notNull() },
@@ -69,6 +72,8 @@ export const readings = sqliteTable(
     index("readingsByDate").on(table.bikeId, table.date, table.readingKm),
     index("readingsByKm").on(table.bikeId, table.readingKm, table.date),
     unsentIndex("unsentReadings", table.ownerId),
+    // Finds a month's highest reading, which after a merge need not be its last.
+    index("readingsByMonth").on(table.bikeId, ...monthOfDate, table.readingKm, table.date),
   ],
 );
 
