@@ -30,6 +30,8 @@ export const stackRoutes: { [Name in Exclude<keyof StackParams, "Tabs">]: Compon
     ChargingAssumptions: deferredPage("ChargingAssumptionsPage"),
 
     // Impact
+    Impact: deferredPage("ImpactPage"),
+    ImpactSettings: deferredPage("ImpactSettingsPage"),
 
     // Shop
 

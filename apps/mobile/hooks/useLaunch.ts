@@ -8,6 +8,7 @@ import { NewerDatabaseError } from "@/storage/migrate";
 import { readPreferences, type Preferences } from "@/storage/preferences";
 import { openStore, type Store } from "@/storage/store";
 import { garageQuery } from "./useGarage";
+import { impactSettingsQuery } from "./useImpactSettings";
 import { LOCAL } from "./useLocalQuery";
 
 export interface OpenedApp {
@@ -30,7 +31,10 @@ async function openApp(onWaiting: () => void): Promise<OpenedApp> {
     },
   });
   store.subscribe(() => queryClient.invalidateQueries({ queryKey: [LOCAL] }));
-  await queryClient.fetchQuery(garageQuery(store));
+  await Promise.all([
+    queryClient.fetchQuery(garageQuery(store)),
+    queryClient.fetchQuery(impactSettingsQuery(store)),
+  ]);
   return { store, queryClient, preferences };
 }
 

@@ -1,3 +1,4 @@
+import type { FuelUnit } from "@ebike/core/impact/fuelUnits";
 import type { Contact } from "@ebike/core/schemas/contact";
 import type { Unit } from "@ebike/core/units";
 import AsyncStorage from "@react-native-async-storage/async-storage";
@@ -12,6 +13,10 @@ export interface Preferences {
   units: Unit;
   contact: Contact | null;
   hasAskedToNotify: boolean;
+  /** How fuel is shown beside miles. Beside km it is always in litres. */
+  fuelUnit: FuelUnit;
+  /** The ids of the milestones dismissed on Home, by bike. */
+  seenMilestones: Record<string, string[]>;
 }
 
 const DEFAULTS: Preferences = {
@@ -20,6 +25,8 @@ const DEFAULTS: Preferences = {
   units: "km",
   contact: null,
   hasAskedToNotify: false,
+  fuelUnit: "litre",
+  seenMilestones: {},
 };
 
 export async function readPreferences(): Promise<Preferences> {

@@ -1,5 +1,7 @@
 import type { MakerFacts } from "@ebike/core/battery/warranty";
+import type { Milestone } from "@ebike/core/impact/milestones";
 import type { RequestKind } from "@ebike/core/service/schedule";
+import type { Unit } from "@ebike/core/units";
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
@@ -27,6 +29,8 @@ export type StackParams = {
   ChargingAssumptions: { bikeId: string };
 
   // Impact
+  Impact: { bikeId: string; shareMilestone?: Milestone };
+  ImpactSettings: { riddenKm: number; unit: Unit };
 
   // Shop
 

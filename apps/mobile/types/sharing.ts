@@ -13,3 +13,8 @@ export interface ShareSheetOptions {
 
 /** A share sheet does not say whether anything was sent, so "offered" covers a cancel too. */
 export type ShareOutcome = "offered" | "downloaded";
+
+export interface Size {
+  width: number;
+  height: number;
+}

@@ -16,6 +16,8 @@ export { ServiceDetailPage } from "./Service/ServiceDetailPage";
 export { ServiceRecordPage } from "./Service/ServiceRecordPage";
 
 // Impact
+export { ImpactPage } from "./Impact/ImpactPage";
+export { ImpactSettingsPage } from "./Impact/ImpactSettingsPage";
 
 // Shop
 export { ShopPage } from "./Shop/ShopPage";

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { BatterySummaryCard } from "../Battery/BatterySummaryCard";
 import { SelectedBikePage } from "../Bike/SelectedBikePage";
+import { ImpactSummaryCard } from "../Impact/ImpactSummaryCard";
 import { RecordsAboveNotices } from "../Odometer/RecordsAboveNotices";
 import { AttentionList } from "./AttentionList";
 import { NextUpCard } from "./NextUpCard";
@@ -22,6 +23,7 @@ export function HomePage(): ReactNode {
           {tracked.nextUp && <NextUpCard tracked={tracked} item={tracked.nextUp} />}
           <NotificationsOffNotice />
           <BatterySummaryCard tracked={tracked} />
+          <ImpactSummaryCard tracked={tracked} />
         </>
       )}
     </SelectedBikePage>
