@@ -6,7 +6,11 @@ import { dirname } from "node:path";
 
 const STAMP = "node_modules/.cache/installed";
 // Only the tests need a compiled add-on and they build it themselves, so running the app needs no compiler.
-const INSTALL = "npm install --no-save --ignore-scripts --include=dev --no-audit --no-fund --loglevel=error";
+const INSTALL = [
+  "npm install --ignore-scripts --no-save --no-audit --no-fund --loglevel=error",
+  // An outer npm command hands its own flags down through the environment.
+  "--include=dev --no-global --no-dry-run",
+].join(" ");
 
 function installIfStale() {
   const wanted = createHash("sha256").update(readFileSync("package-lock.json")).digest("hex");
@@ -20,6 +24,12 @@ function installIfStale() {
 }
 
 process.chdir(dirname(import.meta.dirname));
+
+// npm runs "prepare" to pack and to install from git, but also after a plain install here, which needs no build.
+const { npm_lifecycle_event, npm_command, npm_config_local_prefix } = process.env;
+const isPackaging = ["pack", "publish"].includes(npm_command) || npm_config_local_prefix !== process.cwd();
+if (npm_lifecycle_event === "prepare" && !isPackaging) process.exit();
+
 installIfStale();
 
 const [command] = process.argv.splice(2, 1);
