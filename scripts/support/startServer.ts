@@ -29,7 +29,14 @@ export async function startServer({
   const dataFolder = await mkdtemp(join(tmpdir(), "ebike-server-"));
   const server = execa(process.execPath, [cli, "serve", ...(demo ? ["--demo"] : [])], {
     // A DATABASE_URL in the developer's shell must never receive test data.
-    env: { HOST: "127.0.0.1", PORT: "0", DATA_DIR: dataFolder, DATABASE_URL: undefined, ...env },
+    env: {
+      HOST: "127.0.0.1",
+      PORT: "0",
+      DATA_DIR: dataFolder,
+      DATABASE_URL: undefined,
+      PAYMENT_MODULE: undefined,
+      ...env,
+    },
     stderr: "inherit",
     buffer: false,
     reject: false,

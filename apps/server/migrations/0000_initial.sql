@@ -66,6 +66,65 @@ CREATE TABLE "database_purpose" (
 	CONSTRAINT "database_purpose_has_one_row" CHECK ("database_purpose"."only_row")
 );
 --> statement-breakpoint
+CREATE TABLE "attempt_keys" (
+	"key_hash" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" text PRIMARY KEY NOT NULL,
+	"key_hash" text NOT NULL,
+	"user_id" uuid,
+	"account_deleted" boolean DEFAULT false NOT NULL,
+	"lines" jsonb NOT NULL,
+	"total_cents" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"contact" jsonb,
+	"address" jsonb,
+	"state" text DEFAULT 'pending' NOT NULL,
+	"return_url" text NOT NULL,
+	"test_card" text,
+	"payment_ref" text DEFAULT '' NOT NULL,
+	"payment_page_url" text,
+	"created_at" timestamp with time zone NOT NULL,
+	"paid_at" timestamp with time zone,
+	CONSTRAINT "orders_one_for_each_key" UNIQUE("key_hash"),
+	CONSTRAINT "orders_state" CHECK ("orders"."state" in ('pending', 'paid', 'failed', 'cancelled')),
+	CONSTRAINT "orders_paid_at" CHECK (("orders"."state" = 'paid') = ("orders"."paid_at" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "demo_payments" (
+	"ref" text PRIMARY KEY NOT NULL,
+	"order_id" text NOT NULL,
+	"total_cents" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"status" text NOT NULL,
+	"return_url" text NOT NULL,
+	CONSTRAINT "demo_payments_one_for_each_order" UNIQUE("order_id")
+);
+--> statement-breakpoint
+CREATE TABLE "product_images" (
+	"name" text PRIMARY KEY NOT NULL,
+	"content_type" text NOT NULL,
+	"content" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "products" (
+	"id" text PRIMARY KEY NOT NULL,
+	"category" text NOT NULL,
+	"name" text NOT NULL,
+	"price_cents" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"image_urls" text[] DEFAULT '{}' NOT NULL,
+	"in_stock" boolean NOT NULL,
+	"retired" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "products_id" CHECK (char_length("products"."id") between 1 and 64 and "products"."id" !~ '^[\t-\r \u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff]|[\t-\r \u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff]$'),
+	CONSTRAINT "products_category" CHECK ("products"."category" in ('bikes', 'racks', 'locks', 'bags', 'tools')),
+	CONSTRAINT "products_name" CHECK (char_length("products"."name") between 1 and 80 and "products"."name" !~ '^[\t-\r \u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff]|[\t-\r \u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff]$'),
+	CONSTRAINT "products_price_cents" CHECK ("products"."price_cents" between 1 and 1000000000000),
+	CONSTRAINT "products_currency" CHECK ("products"."currency" ~ '^[A-Z]{3}$'),
+	CONSTRAINT "products_image_urls" CHECK (cardinality("products"."image_urls") <= 8 and array_position("products"."image_urls", null) is null)
+);
+--> statement-breakpoint
 CREATE TABLE "rate_windows" (
 	"key" text PRIMARY KEY NOT NULL,
 	"uses" integer NOT NULL,
@@ -105,9 +164,14 @@ ALTER TABLE "tokens" ADD CONSTRAINT "tokens_user_id_users_id_fk" FOREIGN KEY ("u
 ALTER TABLE "model_intervals" ADD CONSTRAINT "model_intervals_model_id_models_id_fk" FOREIGN KEY ("model_id") REFERENCES "public"."models"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "model_products" ADD CONSTRAINT "model_products_model_id_models_id_fk" FOREIGN KEY ("model_id") REFERENCES "public"."models"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "registrations" ADD CONSTRAINT "registrations_model_id_models_id_fk" FOREIGN KEY ("model_id") REFERENCES "public"."models"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_key_hash_attempt_keys_key_hash_fk" FOREIGN KEY ("key_hash") REFERENCES "public"."attempt_keys"("key_hash") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "tokens_by_user" ON "tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "orders_by_user" ON "orders" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "orders_by_payment" ON "orders" USING btree ("paid_at");--> statement-breakpoint
+CREATE INDEX "orders_pending" ON "orders" USING btree ("created_at") WHERE "orders"."state" = 'pending';--> statement-breakpoint
 CREATE INDEX "service_requests_by_user" ON "service_requests" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "service_requests_by_arrival" ON "service_requests" USING btree ("received_at");--> statement-breakpoint
 CREATE INDEX "records_by_seq" ON "records" USING btree ("user_id","seq");

@@ -16,7 +16,7 @@ program
   .option("--demo", "use the demo's catalogue, switches and test cards")
   .addHelpText(
     "after",
-    "\nSettings come from the environment: PORT, HOST, DATA_DIR, DATABASE_URL, TRUSTED_PROXY.",
+    "\nSettings come from the environment: PORT, HOST, DATA_DIR, DATABASE_URL, TRUSTED_PROXY,\nPAYMENT_MODULE, PUBLIC_URL.",
   )
   .action(async () => (await import("./serve")).serve(readSettings(process.env), desk.purpose));
 

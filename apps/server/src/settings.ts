@@ -22,6 +22,17 @@ const settingsSchema = z.object({
     .transform((list) => list.split(",").map((entry) => entry.trim()))
     .pipe(z.array(proxySchema))
     .optional(),
+  PAYMENT_MODULE: z
+    .string()
+    .transform((file) => resolve(file))
+    .optional(),
+  PUBLIC_URL: z
+    .url({
+      protocol: /^https?$/,
+      error: "Expected the server's public address, as in https://tracker.example.com",
+    })
+    .transform((url) => url.replace(/\/$/, ""))
+    .optional(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

@@ -2,6 +2,8 @@ import { exportFileSchema } from "@ebike/core/schemas/exportFile";
 import { eq } from "drizzle-orm";
 import { z } from "zod";
 import type { Api, AppContext } from "../domain";
+import { cancelPendingOrders, releaseOrders } from "../orders/accountOrders";
+import { openTill } from "../orders/settlement";
 import { rateLimiter, type RateRule } from "../rateLimit/limiter";
 import { sendJsonText } from "../sync/storedJson";
 import { exportAccount } from "./exportAccount";
@@ -44,8 +46,12 @@ export function addDataRoutes(api: Api, context: AppContext): void {
     },
     async (request, reply) => {
       const userId = signedInUserId(request);
-      // The foreign keys take or unlink everything else.
-      await db.delete(users).where(eq(users.id, userId));
+      await cancelPendingOrders(await openTill(context, request.log), userId);
+      await db.transaction(async (tx) => {
+        await releaseOrders(tx, userId);
+        // The foreign keys take or unlink everything else.
+        await tx.delete(users).where(eq(users.id, userId));
+      });
       return reply.code(204).send(null);
     },
   );

@@ -1,6 +1,7 @@
 import { exportHeader } from "@ebike/core/schemas/exportFile";
 import { eq } from "drizzle-orm";
 import type { Database } from "../database/database";
+import { ordersOfAccount } from "../orders/accountOrders";
 import { serviceRequests } from "../requests/tables";
 import { liveRecords } from "../sync/reading";
 import { recordSetJson } from "../sync/storedJson";
@@ -19,6 +20,7 @@ export function exportAccount(db: Database, userId: string, now: number): Promis
           .from(serviceRequests)
           .where(eq(serviceRequests.userId, userId))
           .orderBy(serviceRequests.receivedAt),
+        orders: await ordersOfAccount(tx, userId),
       };
       return recordSetJson(others, await liveRecords(tx, userId));
     },

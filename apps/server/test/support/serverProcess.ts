@@ -8,7 +8,14 @@ const TSX = pathToFileURL(createRequire(import.meta.url).resolve("tsx")).href;
 const FROM_SOURCE = ["--import", TSX, join(import.meta.dirname, "../../src/cli.ts")];
 
 /** A developer's own settings must not lead a test to real data. */
-const NEUTRAL_ENV = { PORT: "0", HOST: "", DATA_DIR: "", DATABASE_URL: "", TRUSTED_PROXY: "" };
+const NEUTRAL_ENV = {
+  PORT: "0",
+  HOST: "",
+  DATA_DIR: "",
+  DATABASE_URL: "",
+  TRUSTED_PROXY: "",
+  PAYMENT_MODULE: "",
+};
 
 type Env = Record<string, string>;
 

@@ -1,4 +1,4 @@
-import { resolve } from "node:path";
+import { dirname, resolve } from "node:path";
 import { toDay } from "@ebike/core/day";
 import { InvalidArgumentError, Option, type Command } from "commander";
 import { sql } from "drizzle-orm";
@@ -46,7 +46,8 @@ async function importCatalogue(options: ImportOptions, desk: Desk): Promise<void
     const path = options[name];
     if (path === undefined) continue;
     desk.remark(`Checking ${path}\n`);
-    files.push({ name, path, ...check(await readTextFile(resolve(desk.cwd, path)), context) });
+    const fullPath = resolve(desk.cwd, path);
+    files.push({ name, path, ...(await check(await readTextFile(fullPath), context, dirname(fullPath))) });
   }
   refuseProblems(files, desk);
 

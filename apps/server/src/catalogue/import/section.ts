@@ -22,5 +22,6 @@ export interface CatalogueSection {
   /** A plural noun, which is also the option: `--models <file>`. */
   name: string;
   description: string;
-  check: (text: string, context: ImportContext) => CheckedFile;
+  /** `folder` is the file's own, where any files that it names are looked for. */
+  check: (text: string, context: ImportContext, folder: string) => CheckedFile | Promise<CheckedFile>;
 }

@@ -1,3 +1,4 @@
+import { productsSection } from "../../products/importSection";
 import { modelsSection } from "./models";
 import { registrationsSection } from "./registrations";
 import type { CatalogueSection } from "./section";
@@ -7,4 +8,5 @@ import type { CatalogueSection } from "./section";
 export const SECTIONS: readonly CatalogueSection[] = [
   modelsSection,
   registrationsSection,
+  productsSection,
 ];

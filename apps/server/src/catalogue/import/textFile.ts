@@ -4,11 +4,15 @@ import { OperatorError } from "../../operatorError";
 
 const MAX_MEGABYTES = 20;
 
-/** UTF-8, or what a byte-order mark says. */
-export async function readTextFile(path: string): Promise<string> {
+export async function readSmallFile(path: string, maxMegabytes: number, remedy: string): Promise<Buffer> {
   const facts = await stat(path).catch(() => null);
   if (!facts?.isFile()) throw new OperatorError(`There is no file at ${path}`);
-  if (facts.size > MAX_MEGABYTES * 2 ** 20)
-    throw new OperatorError(`${path} is over ${MAX_MEGABYTES} MB. Split it.`);
-  return legacyHookDecode(await readFile(path), "utf-8");
+  if (facts.size > maxMegabytes * 2 ** 20)
+    throw new OperatorError(`${path} is over ${maxMegabytes} MB. ${remedy}`);
+  return readFile(path);
+}
+
+/** UTF-8, or what a byte-order mark says. */
+export async function readTextFile(path: string): Promise<string> {
+  return legacyHookDecode(await readSmallFile(path, MAX_MEGABYTES, "Split it."), "utf-8");
 }
