@@ -30,46 +30,52 @@ export function inIdOrder(set: RecordSet): RecordSet {
   return Object.fromEntries(lists);
 }
 
-/** The real server on loopback, and phones that run the app's own storage, session and HTTP client. */
+/** A phone that runs the app's own storage, session and HTTP client. */
+export async function openSyncingPhone(serverUrl: string, now: number) {
+  const device = Object.assign(await openTestPhone({ now }), {
+    wire: SOUND,
+    keychain: null as string | null,
+    endings: [] as string[],
+  });
+  const vault = {
+    read: async () => device.keychain,
+    save: async (token: string) => void (device.keychain = token),
+    clear: async () => void (device.keychain = null),
+  };
+
+  function launch() {
+    const http = createHttpClient(serverUrl);
+    http.defaults.proxy = false;
+    http.defaults.adapter = (call) => device.wire(() => sendOverHttp(call), call);
+    const session = openSession(device.store, http, vault, (ending) => device.endings.push(ending));
+    return { http, session, sync: createSyncer(device.store, http, session) };
+  }
+
+  return Object.assign(device, launch(), {
+    vault,
+    async restart() {
+      await device.relaunch();
+      Object.assign(device, launch());
+    },
+    records: async () => inIdOrder(await device.store.read(selectRecordSet)),
+    progress: () => device.store.read(readSyncProgress),
+  });
+}
+
+/** The real server on loopback, with a clock that stands still, and phones that reach it. */
 export async function startSyncRig() {
   const time = { now: atHour(TODAY) };
   const server = await startTestServer({ clock: () => time.now });
   const url = await server.listen();
 
   async function openPhone() {
-    const device = Object.assign(await openTestPhone({ now: time.now }), {
-      wire: SOUND,
-      keychain: null as string | null,
-      endings: [] as string[],
-    });
-    const vault = {
-      read: async () => device.keychain,
-      save: async (token: string) => void (device.keychain = token),
-      clear: async () => void (device.keychain = null),
-    };
-
-    function launch() {
-      const http = createHttpClient(url);
-      http.defaults.proxy = false;
-      http.defaults.adapter = (call) => device.wire(() => sendOverHttp(call), call);
-      const session = openSession(device.store, http, vault, (ending) => device.endings.push(ending));
-      return { http, session, sync: createSyncer(device.store, http, session) };
-    }
-
-    const phone = Object.assign(device, launch(), {
-      vault,
-      async restart() {
-        await device.relaunch();
-        Object.assign(device, launch());
-      },
+    const phone = await openSyncingPhone(url, time.now);
+    return Object.assign(phone, {
       async signIn({ userId, email }: TestRider, { merge = true } = {}) {
         await phone.session.begin({ userId, email, token: await issueToken(server.db, userId, time.now) });
-        if (merge) await device.store.write(mergeGuestData);
+        if (merge) await phone.store.write(mergeGuestData);
       },
-      records: async () => inIdOrder(await device.store.read(selectRecordSet)),
-      progress: () => device.store.read(readSyncProgress),
     });
-    return phone;
   }
 
   return {

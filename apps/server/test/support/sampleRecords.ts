@@ -5,6 +5,8 @@ import type { Bike, Reading } from "@ebike/core/schemas/records";
 import type { RecordSet } from "@ebike/core/schemas/sync";
 import { serviceItemId } from "@ebike/core/service/itemId";
 import { fullSchedule } from "@ebike/core/service/schedule";
+import { PUSH_RECORDS } from "@ebike/core/sync/limits";
+import { RECORD_TYPES } from "@ebike/core/sync/recordTypes";
 
 const STAMP = Date.parse("2025-01-06T12:00:00Z");
 
@@ -55,4 +57,13 @@ export function sampleRecords(readingCount = 1): RecordSet {
     ],
     impactSettings: [{ ...defaultImpactSettings("EUR"), id: randomUUID(), updatedAt: STAMP }],
   };
+}
+
+/** The pushes that store a set. */
+export function* inBatches(set: RecordSet) {
+  for (const type of RECORD_TYPES) {
+    for (let from = 0; from < set[type].length; from += PUSH_RECORDS) {
+      yield { type, records: set[type].slice(from, from + PUSH_RECORDS) };
+    }
+  }
 }

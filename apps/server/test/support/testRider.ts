@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { pageSchema, pushReplySchema, type Push, type RecordSet } from "@ebike/core/schemas/sync";
-import { PUSH_RECORDS } from "@ebike/core/sync/limits";
-import { PUSH_PATHS, RECORD_TYPES, type RecordType } from "@ebike/core/sync/recordTypes";
+import { PUSH_PATHS, type RecordType } from "@ebike/core/sync/recordTypes";
 import type { InjectOptions } from "fastify";
 import { hashPassword } from "../../src/accounts/passwords";
 import { users } from "../../src/accounts/tables";
 import { issueToken } from "../../src/accounts/tokens";
+import { inBatches } from "./sampleRecords";
 import type { TestServer } from "./testServer";
 
 export const PASSWORD = "a long test password";
@@ -33,11 +33,7 @@ export async function addRider({ app, db }: TestServer, now = Date.now()) {
   const pull = async (after = 0) => pageSchema.parse((await call("GET", `/sync?after=${after}`)).json());
 
   async function pushAll(set: RecordSet) {
-    for (const type of RECORD_TYPES) {
-      for (let from = 0; from < set[type].length; from += PUSH_RECORDS) {
-        await push(type, { records: set[type].slice(from, from + PUSH_RECORDS) });
-      }
-    }
+    for (const { type, records } of inBatches(set)) await push(type, { records });
   }
 
   return { userId, email, token, call, push, pull, pushAll };
