@@ -34,6 +34,11 @@ export const stackRoutes: { [Name in Exclude<keyof StackParams, "Tabs">]: Compon
     ImpactSettings: deferredPage("ImpactSettingsPage"),
 
     // Shop
+    Product: deferredPage("ProductPage"),
+    Cart: deferredPage("CartPage"),
+    Checkout: deferredPage("CheckoutPage"),
+    Order: deferredPage("OrderPage"),
+    Orders: deferredPage("OrdersPage"),
 
     // Account
     RecoveryCode: deferredPage("RecoveryCodePage"),

@@ -7,7 +7,7 @@ import { editBike, requireBike } from "./bikes";
 import { readGarage, type GarageEntry } from "./garage";
 import type { Store, Tx } from "./store";
 
-async function fetchModels(http: AxiosInstance): Promise<Model[]> {
+export async function fetchModels(http: AxiosInstance): Promise<Model[]> {
   return modelSchema.array().parse((await http.get("/models")).data);
 }
 

@@ -33,6 +33,11 @@ export type StackParams = {
   ImpactSettings: { riddenKm: number; unit: Unit };
 
   // Shop
+  Product: { productId: string };
+  Cart: undefined;
+  Checkout: undefined;
+  Order: { orderId: string; isNew?: boolean };
+  Orders: undefined;
 
   // Account
   SignIn: undefined;

@@ -20,6 +20,11 @@ export { ImpactPage } from "./Impact/ImpactPage";
 export { ImpactSettingsPage } from "./Impact/ImpactSettingsPage";
 
 // Shop
+export { CartPage } from "./Shop/CartPage";
+export { CheckoutPage } from "./Shop/CheckoutPage";
+export { OrderPage } from "./Shop/OrderPage";
+export { OrdersPage } from "./Shop/OrdersPage";
+export { ProductPage } from "./Shop/ProductPage";
 export { ShopPage } from "./Shop/ShopPage";
 
 // Account

@@ -2,6 +2,7 @@ import { BIKE_RECORD_TYPES } from "@ebike/core/sync/recordTypes";
 import { eq, isNull, sql } from "drizzle-orm";
 import { settingsKeyOf } from "../impactSettings";
 import { currentOwnerId } from "../records";
+import { releaseOrdersToGuest } from "../shop/heldOrders";
 import type { Db, Tx } from "../store";
 import { upsertRecords } from "../sync/bulk";
 import { rescueUncheckedBikes } from "../sync/markers";
@@ -37,5 +38,6 @@ export async function mergeGuestData(tx: Tx): Promise<void> {
 /** What a deleted account leaves on this device becomes the guest's. */
 export async function releaseToGuest(tx: Tx, userId: string): Promise<void> {
   await handOver(tx, userId, null);
+  await releaseOrdersToGuest(tx, userId);
   await tx.db.update(deletions).set({ ownerId: null }).where(eq(deletions.ownerId, userId));
 }

@@ -132,3 +132,23 @@ CREATE TABLE `serviceRequests` (
 	`createdAt` integer NOT NULL,
 	FOREIGN KEY (`bikeId`) REFERENCES `bikes`(`id`) ON UPDATE no action ON DELETE cascade
 );
+--> statement-breakpoint
+CREATE TABLE `cartLines` (
+	`productId` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`qty` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `lastAttempt` (
+	`key` text PRIMARY KEY NOT NULL,
+	`refusal` text
+);
+--> statement-breakpoint
+CREATE TABLE `orders` (
+	`id` text PRIMARY KEY NOT NULL,
+	`token` text NOT NULL,
+	`ownerId` text,
+	`body` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `orders_token_unique` ON `orders` (`token`);

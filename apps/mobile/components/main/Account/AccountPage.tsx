@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useAccount } from "@/context/account";
 import { useTwins } from "@/hooks/useOwnership";
 import { Page } from "../shared/Page";
+import { RecentOrders } from "../Shop/RecentOrders";
 import { CloudCard } from "./CloudCard";
 import { DataCard } from "./DataCard";
 import { GuestCard } from "./GuestCard";
@@ -20,6 +21,7 @@ export function AccountPage(): ReactNode {
       {account ? <SignedInCard email={account.email} /> : <GuestCard />}
       <UnsyncedNotices />
       {twins && <TwinsNotice {...twins} />}
+      <RecentOrders />
       <UnitsCard />
       <DataCard />
       {account && <CloudCard />}

@@ -1,4 +1,5 @@
 import { useMakerRefresh } from "@/hooks/useMakerRefresh";
+import { useBackgroundFollowUp } from "@/hooks/usePayment";
 import { useReminders } from "@/hooks/useReminders";
 import { useRequestSender } from "@/hooks/useRequestSender";
 import { useBackgroundSync } from "@/hooks/useSync";
@@ -9,5 +10,6 @@ export function BackgroundWork(): null {
   useRequestSender();
   useMakerRefresh();
   useBackgroundSync();
+  useBackgroundFollowUp();
   return null;
 }

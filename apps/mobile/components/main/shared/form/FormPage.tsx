@@ -14,13 +14,15 @@ interface Props<Typed extends FieldValues, Parsed> extends PageProps {
   /** Navigate away inside it. If it throws, the failure is shown and the form stays as typed. */
   onSubmit: (values: Parsed) => Promise<void>;
   submitLabel?: string;
+  /** Disables the submit button. Say why above it. */
+  isBlocked?: boolean;
   /** Goes under the submit button. */
   footer?: ReactNode;
 }
 
 /** A form that keeps clear of the keyboard, ignores a double tap, and asks before dropping typed text. */
 export function FormPage<Typed extends FieldValues, Parsed>(props: Props<Typed, Parsed>): ReactNode {
-  const { form, onSubmit, submitLabel, footer, children, ...frame } = props;
+  const { form, onSubmit, submitLabel, isBlocked, footer, children, ...frame } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const askToDiscard = useDiscardQuestion();
@@ -35,7 +37,12 @@ export function FormPage<Typed extends FieldValues, Parsed>(props: Props<Typed, 
     <PageFrame {...frame}>
       <FormScroll contentContainerStyle={[pageContent, styles.fields]}>
         {children}
-        <PillButton label={submitLabel ?? t("common.save")} busy={submit.isRunning} onPress={submit.run} />
+        <PillButton
+          label={submitLabel ?? t("common.save")}
+          busy={submit.isRunning}
+          disabled={isBlocked && !submit.isRunning}
+          onPress={submit.run}
+        />
         {footer}
       </FormScroll>
     </PageFrame>

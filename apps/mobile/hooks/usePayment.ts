@@ -1,0 +1,56 @@
+import { useIsMutating, useMutation, useQueryClient } from "@tanstack/react-query";
+import { t } from "i18next";
+import { useStore } from "@/context/store";
+import { returnTo } from "@/device/paymentPage";
+import { followUpAttempt, pay, readLastAttempt, type Purchase } from "@/storage/shop/attempt";
+import { http } from "@/utils/httpClient";
+import { showSuccess } from "@/utils/toast";
+import { useBackgroundTask } from "./useBackgroundTask";
+import { useOrderActions } from "./useOrders";
+import { SHOP_CATALOGUE } from "./useShopCatalogue";
+
+const PAYING = { mutationKey: ["paying"] };
+
+export function useIsPaying(): boolean {
+  return useIsMutating(PAYING) > 0;
+}
+
+/** What came of it shows in the cart's attempt. */
+export function usePay(): (purchase: Omit<Purchase, "returnTo">) => Promise<unknown> {
+  const store = useStore();
+  const queryClient = useQueryClient();
+  const { confirm } = useOrderActions();
+  const { mutateAsync } = useMutation({
+    ...PAYING,
+    mutationFn: async (purchase: Omit<Purchase, "returnTo">) => {
+      const order = await pay(store, http, { ...purchase, returnTo });
+      if (order !== null) return void confirm(order);
+      // A refusal means that prices, stock or payment have changed.
+      const wasRefused = (await store.read(readLastAttempt))?.isOpen === false;
+      if (wasRefused) await queryClient.refetchQueries({ queryKey: SHOP_CATALOGUE });
+    },
+  });
+  return mutateAsync;
+}
+
+/** Finds out what became of the open attempt, if there is one. Resolves to whether it is still pending. */
+export function useFollowUp(): () => Promise<boolean> {
+  const store = useStore();
+  const queryClient = useQueryClient();
+  return async () => {
+    const attempt = await store.read(readLastAttempt);
+    // Asking would close an attempt that is still on its way.
+    if (!attempt?.isOpen || queryClient.isMutating(PAYING) > 0) return false;
+    const order = await followUpAttempt(store, http, attempt.key);
+    if (order?.state === "paid") showSuccess(t("orders.paidToast", { id: order.id }));
+    return order?.state === "pending";
+  };
+}
+
+/** Sees a payment through after a timeout or a restart, whatever screen is showing. */
+export function useBackgroundFollowUp(): void {
+  const followUp = useFollowUp();
+  useBackgroundTask(async () => {
+    if (await followUp()) throw new Error("The payment is still pending");
+  }, useIsPaying());
+}
