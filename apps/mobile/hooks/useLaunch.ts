@@ -21,7 +21,10 @@ export type LaunchProblem = "elsewhere" | "newer" | "failed";
 export type Launch = { state: "opening" } | { state: LaunchProblem } | ({ state: "open" } & OpenedApp);
 
 async function openApp(onWaiting: () => void): Promise<OpenedApp> {
-  const [connection, preferences] = await Promise.all([asSoleInstance(openConnection, onWaiting), readPreferences()]);
+  const [connection, preferences] = await Promise.all([
+    asSoleInstance(openConnection, onWaiting),
+    readPreferences(),
+  ]);
   const store = await openStore(connection, { clock: systemClock, newId: () => randomUUID() });
   const queryClient = new QueryClient({
     defaultOptions: {
