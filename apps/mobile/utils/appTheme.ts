@@ -1,11 +1,12 @@
 import { DefaultTheme, type Theme } from "@react-navigation/native";
-import { MD3LightTheme, type MD3Theme } from "react-native-paper";
+// Under its other name, MD3LightTheme, this theme brings every Paper component into the bundle.
+import { DefaultTheme as PaperTheme, type MD3Theme } from "react-native-paper";
 import { palette } from "./palette";
 
 export const materialTheme: MD3Theme = {
-  ...MD3LightTheme,
+  ...PaperTheme,
   colors: {
-    ...MD3LightTheme.colors,
+    ...PaperTheme.colors,
     primary: palette.blueFill,
     onPrimary: palette.onFill,
     primaryContainer: palette.blueTint,
