@@ -1,5 +1,6 @@
 import * as Notifications from "expo-notifications";
 import { t } from "i18next";
+import { Platform } from "react-native";
 import type { Notifier, ScheduledReminder } from "@/types/notifier";
 
 const CHANNEL_ID = "service-reminders";
@@ -37,7 +38,11 @@ export const notifier: Notifier = {
 };
 
 export async function mayNotify(): Promise<boolean> {
-  return (await Notifications.getPermissionsAsync()).granted;
+  const { granted } = await Notifications.getPermissionsAsync();
+  if (!granted || Platform.OS !== "android") return granted;
+  // A channel can be switched off while the permission stays.
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance !== Notifications.AndroidImportance.NONE;
 }
 
 export async function askToNotify(): Promise<void> {

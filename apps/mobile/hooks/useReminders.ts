@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
 import { usePreferences } from "@/context/preferences";
 import { useStore } from "@/context/store";
 import { useToday } from "@/context/today";
@@ -17,14 +17,23 @@ export function useReminders(): void {
   const navigation = useNavigation();
   const { refetch: checkPermission } = useMayNotify();
   const [{ hasAskedToNotify }, changePreferences] = usePreferences();
+  // The prompt itself causes a foreground, whose refresh starts before the preference has changed.
+  const hasAsked = useRef(hasAskedToNotify);
+  const hasRefreshed = useRef(false);
 
   async function refresh(): Promise<void> {
-    const shouldAsk = garage.length > 0 && !hasAskedToNotify;
-    if (shouldAsk) await askToNotify();
+    const shouldAsk = garage.length > 0 && !hasAsked.current;
+    if (shouldAsk) {
+      await askToNotify();
+      hasAsked.current = true;
+    }
     const { data: mayNotify } = await checkPermission();
     if (shouldAsk) changePreferences({ hasAskedToNotify: true });
     // Without permission nothing enters the ledger, so what is due notifies once it is granted.
-    if (mayNotify) await refreshReminders(store, notifier, systemClock());
+    if (!mayNotify) return;
+    // After a force stop, Android still lists reminders whose alarms it has dropped.
+    await refreshReminders(store, notifier, systemClock(), { renewAll: !hasRefreshed.current });
+    hasRefreshed.current = true;
   }
   useBackgroundTask(refresh, JSON.stringify([today, garage.map(({ bike, items }) => [bike.name, items])]));
 

@@ -14,8 +14,16 @@ function keyOf({ itemId, cycle, status, fireAt, title, body }: LedgerEntry): str
   return JSON.stringify([itemId, cycle, status, fireAt, title, body]);
 }
 
-/** Brings the system's scheduled notifications, and the ledger of them, in line with the bikes. */
-export async function refreshReminders(store: Store, notifier: Notifier, now: number): Promise<void> {
+/**
+ * Brings the system's scheduled notifications, and the ledger of them, in line with the bikes.
+ * With `renewAll`, even those that the system says it holds are scheduled afresh.
+ */
+export async function refreshReminders(
+  store: Store,
+  notifier: Notifier,
+  now: number,
+  { renewAll = false } = {},
+): Promise<void> {
   const [garage, ledger] = await store.read((db) =>
     Promise.all([readGarage(db), db.select().from(reminderLedger)]),
   );
@@ -34,18 +42,22 @@ export async function refreshReminders(store: Store, notifier: Notifier, now: nu
 
   const nextLedger = [...delivered, ...wanted];
   const [known, kept] = [new Set(ledger.map(keyOf)), new Set(nextLedger.map(keyOf))];
-  const outdatedItemIds = new Set(
-    ledger.filter((entry) => !kept.has(keyOf(entry))).map(({ itemId }) => itemId),
-  );
+  const held = await notifier.scheduled();
+  const outdated = [
+    ...ledger.filter((entry) => !kept.has(keyOf(entry))),
+    // Android's backup restores scheduled notifications, but not the database.
+    ...held.filter(({ itemId }) => !nextLedger.some((entry) => entry.itemId === itemId)),
+  ];
+  const outdatedItemIds = new Set(outdated.map(({ itemId }) => itemId));
   for (const itemId of outdatedItemIds) await notifier.cancel(itemId);
 
-  const held = await notifier.scheduled();
   const missing = wanted.filter(
     (entry) =>
       !known.has(keyOf(entry)) ||
+      outdatedItemIds.has(entry.itemId) ||
       !held.some(({ itemId, status }) => itemId === entry.itemId && status === entry.status),
   );
-  for (const { itemId, status, fireAt, title, body } of missing) {
+  for (const { itemId, status, fireAt, title, body } of renewAll ? wanted : missing) {
     await notifier.schedule(itemId, status, new Date(fireAt), { title, body });
   }
 
