@@ -20,17 +20,25 @@ export interface DateInputProps {
   max?: Day;
 }
 
+function withinLimits(day: Day, min: Day | undefined, max: Day | undefined): Day {
+  if (min !== undefined && day < min) return min;
+  return max !== undefined && day > max ? max : day;
+}
+
 /** Android shows the picker as a dialog; iOS unfolds a calendar under the field. */
 export function DateInput({ label, value, onChange, min, max }: DateInputProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
   const text = value === "" ? t("form.date") : formatDay(value);
+  // A journey west can put today before the purchase, and the picker throws when its limits cross.
+  const earliest = min && withinLimits(min, undefined, max);
+  const shown = withinLimits(value || today, earliest, max);
 
   function toggle(): void {
     Keyboard.dismiss();
     // The calendar reports no tap on the day that it already shows.
-    if (value === "") onChange(today);
+    if (Platform.OS === "ios" && value !== shown) onChange(shown);
     setIsOpen(!isOpen);
   }
 
@@ -59,8 +67,8 @@ export function DateInput({ label, value, onChange, min, max }: DateInputProps):
           mode="date"
           display={Platform.OS === "ios" ? "inline" : "default"}
           themeVariant="light"
-          value={toDate(value || today)}
-          minimumDate={min === undefined ? undefined : toDate(min)}
+          value={toDate(shown)}
+          minimumDate={earliest === undefined ? undefined : toDate(earliest)}
           maximumDate={max === undefined ? undefined : toDate(max)}
           onValueChange={choose}
           onDismiss={() => setIsOpen(false)}
