@@ -12,7 +12,16 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "light",
   icon: "./assets/icon.png",
-  ios: { bundleIdentifier: APP_ID, buildNumber: "1", config: { usesNonExemptEncryption: false } },
+  primaryColor: BLUE,
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: "1",
+    config: { usesNonExemptEncryption: false },
+    // The share sheet's Save Image needs it.
+    infoPlist: {
+      NSPhotoLibraryAddUsageDescription: "Your impact card is saved to Photos when you choose Save Image.",
+    },
+  },
   android: {
     package: APP_ID,
     versionCode: 1,
@@ -31,6 +40,7 @@ const config: ExpoConfig = {
   },
   web: { bundler: "metro", output: "single", favicon: "./assets/favicon.png" },
   plugins: [
+    ["@react-native-community/datetimepicker", { android: { datePicker: { colorAccent: { light: BLUE } } } }],
     [
       "expo-camera",
       {
@@ -43,7 +53,8 @@ const config: ExpoConfig = {
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-splash-screen", { image: "./assets/splash.png", imageWidth: 180, backgroundColor: BLUE }],
     "expo-font",
-    "expo-localization",
+    // The app is in English, so it is not mirrored on a phone set to a right-to-left language.
+    ["expo-localization", { supportsRTL: false }],
     "expo-sqlite",
     // This plugin only uploads symbols, and fails a build that has no account to upload them to.
     ...(process.env.SENTRY_AUTH_TOKEN ? ["@sentry/react-native/expo"] : []),
