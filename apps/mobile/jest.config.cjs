@@ -14,13 +14,21 @@ const standIns = Object.fromEntries(
   ]),
 );
 
+/** A phone runs the app's components as React Compiler leaves them, which the presets would skip. */
+function withReactCompiler(transform) {
+  const [babelJest, { caller }] = transform["\\.[jt]sx?$"];
+  const compiled = [babelJest, { caller: { ...caller, supportsReactCompiler: true } }];
+  return { "/apps/mobile/(app|components|context|hooks)/.*\\.tsx?$": compiled, ...transform };
+}
+
 function project({ watchPlugins, ...preset }) {
   return {
     ...preset,
     rootDir: __dirname,
     roots: [TESTS],
     testMatch: ["**/*.test.{ts,tsx}"],
-    setupFilesAfterEnv: [join(TESTS, "support/setup.ts")],
+    setupFilesAfterEnv: [join(TESTS, "support/hermes.ts"), join(TESTS, "support/setup.ts")],
+    transform: withReactCompiler(preset.transform),
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace("(?!(", `(?!(${ES_MODULES}|`),
     ),
@@ -29,6 +37,10 @@ function project({ watchPlugins, ...preset }) {
       ...standIns,
       "^@/(.*)$": "<rootDir>/$1",
       "^\\./ExpoSQLite$": join(TESTS, "support/nativeSqlite.ts"),
+      "^\\./ExpoWebBrowser$": join(TESTS, "support/nativeBrowser.ts"),
+      "^\\./specs/NativeModule\\w+Picker$": join(TESTS, "support/nativeDateDialog.ts"),
+      // Metro takes the source. In the built copy that Jest would take, Babel misses the worklets.
+      "^(react-native-gesture-handler)/(ReanimatedSwipeable)$": "$1/src/components/$2",
       // The phone's build of axios needs XMLHttpRequest, which Node lacks.
       "^axios$": require.resolve("axios"),
     },

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import axios from "axios";
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
@@ -8,12 +8,10 @@ import { shareAsync } from "expo-sharing";
 import FIXTURE from "../fixtures/export-v1.json";
 import { closeApp, launchApp, phone, returnToApp, setOnline } from "./support/app";
 import { eraseDatabases } from "./support/nativeSqlite";
-
-const press = async (name, role = "button") => userEvent.press(await screen.findByRole(role, { name }));
+import { fill, press, skipOnboarding } from "./support/rider";
 
 async function openAccountTab() {
-  await launchApp();
-  await press("Skip");
+  await skipOnboarding();
   await press("Account", "tab");
 }
 
@@ -24,8 +22,7 @@ async function signIn() {
   const { token } = (await axios.post("/auth/sign-up", login, { baseURL })).data;
   await openAccountTab();
   await press("Sign in");
-  await userEvent.paste(await screen.findByLabelText("Email"), login.email);
-  await userEvent.paste(screen.getByLabelText("Password"), login.password);
+  await fill({ Email: login.email, Password: login.password });
   await press("Sign in");
   await screen.findByText(/^Last synced/);
   return axios.create({ baseURL, headers: { Authorization: `Bearer ${token}` } });

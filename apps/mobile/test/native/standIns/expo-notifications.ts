@@ -1,23 +1,31 @@
-import { Platform } from "react-native";
-import { askPermission, listen, phone, readPermission } from "../support/phone";
+import { askPermission, IS_ANDROID, listen, phone, readPermission } from "../support/phone";
 
 export { AndroidImportance } from "expo-notifications/build/NotificationChannelManager.types";
 export { SchedulableTriggerInputTypes } from "expo-notifications/build/Notifications.types";
 
 export const setNotificationHandler = jest.fn();
-export const setNotificationChannelAsync = async (id, channel) => void phone.channels.set(id, channel);
+
+export const getNotificationChannelAsync = async (id) => phone.channels.get(id) ?? null;
+export function setNotificationChannelAsync(id, channel) {
+  if (IS_ANDROID) phone.channels.set(id, channel);
+  return getNotificationChannelAsync(id);
+}
 
 export const getPermissionsAsync = () => readPermission("notifications");
 export function requestPermissionsAsync() {
-  const showsPrompt = Platform.OS !== "android" || phone.channels.size > 0;
+  const showsPrompt = !IS_ANDROID || phone.channels.size > 0;
   return (showsPrompt ? askPermission : readPermission)("notifications");
 }
 
-export const scheduleNotificationAsync = jest.fn(async (request) => {
+export async function scheduleNotificationAsync(request) {
   phone.notifications.set(request.identifier, request);
+  phone.alarms.add(request.identifier);
   return request.identifier;
-});
-export const cancelScheduledNotificationAsync = async (id) => void phone.notifications.delete(id);
+}
+export async function cancelScheduledNotificationAsync(identifier) {
+  phone.notifications.delete(identifier);
+  phone.alarms.delete(identifier);
+}
 export const getAllScheduledNotificationsAsync = async () => [...phone.notifications.values()];
 
 export const addNotificationResponseReceivedListener = (listener) => listen("notification tap", listener);

@@ -1,11 +1,11 @@
-import { act, cleanupAsync, renderAsync, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { act, cleanupAsync, renderAsync, screen, waitFor } from "@testing-library/react-native";
+import { DeviceEventEmitter } from "react-native";
 import "@/utils/i18n";
 import { App } from "@/app/App";
 // Compiled now, so that no test's wait has to cover it.
 import "@/components/main/deferredParts";
 import { closeDatabases } from "./nativeSqlite";
-import { phone } from "./phone";
+import { phone, setAppState } from "./phone";
 
 export { phone };
 
@@ -28,10 +28,21 @@ function emit(event, detail) {
 
 /** Leaves the app and comes back to it. */
 export async function returnToApp() {
-  for (const state of ["background", "active"] as const) {
-    AppState.currentState = state;
-    await emit("app change", state);
-  }
+  for (const state of ["background", "active"]) await act(async () => setAppState(state));
+}
+
+export function pressAndroidBack() {
+  return act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
+}
+
+/** Waits for the in-app browser to open, and gives its address. */
+export async function findBrowserPage() {
+  await waitFor(() => expect(phone.browser).not.toBeNull());
+  return phone.browser.url;
+}
+
+export function leaveBrowser(byLink) {
+  return act(async () => phone.browser.leave(byLink));
 }
 
 export function setOnline(isOnline) {
@@ -46,6 +57,7 @@ export function showQrCode(data) {
 /** Takes a request from `phone.notifications`. With the app closed, the next launch gets the tap. */
 export function tapNotification(request) {
   phone.notifications.delete(request.identifier);
+  phone.alarms.delete(request.identifier);
   phone.lastNotificationTap = { notification: { request } };
   return emit("notification tap", phone.lastNotificationTap);
 }

@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 import axios, { AxiosError } from "axios";
-import { AppState } from "react-native";
+import { AppState, Linking } from "react-native";
 import "react-native-gesture-handler/jestSetup";
 import { eraseDatabases } from "./nativeSqlite";
 import { listen, phone, resetPhone } from "./phone";
@@ -23,6 +23,7 @@ jest.mock("react-native-worklets", () => require("react-native-worklets/lib/modu
 jest.mock("expo/devtools", () => ({
   getDevToolsPluginClientAsync: async () => ({ addMessageListener() {} }),
 }));
+jest.mock("@/device/clock", () => ({ systemClock: require("./phone").readClock }));
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -38,6 +39,7 @@ const sendOverHttp = axios.getAdapter("http");
 axios.defaults.proxy = false;
 axios.defaults.adapter = async (request) => {
   if (!phone.isOnline) throw new AxiosError("Network Error", AxiosError.ERR_NETWORK, request);
+  phone.sentRequests.push(request);
   return sendOverHttp(request);
 };
 
@@ -48,8 +50,9 @@ beforeEach(async () => {
   resetPhone();
   AppState.currentState = "active";
   AppState.addEventListener.mockImplementation((event, listener) => listen(`app ${event}`, listener));
+  Linking.addEventListener.mockImplementation((event, listener) => listen(`link ${event}`, listener));
   await AsyncStorage.clear();
-  await axios.post(`${process.env.EXPO_PUBLIC_API_URL}/demo/reset`, {});
+  await axios.post(`${process.env.EXPO_PUBLIC_API_URL}/demo/reset`, {}, { adapter: sendOverHttp });
 });
 
 afterEach(eraseDatabases);

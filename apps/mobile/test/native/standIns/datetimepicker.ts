@@ -1,2 +1,0 @@
-// A test chooses a day with `fireEvent(picker, "valueChange", {}, date)`.
-export { View as default } from "react-native";
