@@ -1,8 +1,16 @@
 // Runs scripts/commands/<name>.ts. Plain JavaScript, because in a fresh clone nothing is installed yet.
-import { spawnSync } from "node:child_process";
+import { execSync, spawnSync } from "node:child_process";
 import { createHash } from "node:crypto";
-import { existsSync, mkdirSync, readFileSync, writeFileSync } from "node:fs";
-import { dirname } from "node:path";
+import {
+  cpSync,
+  existsSync,
+  mkdirSync,
+  readFileSync,
+  realpathSync,
+  unlinkSync,
+  writeFileSync,
+} from "node:fs";
+import { dirname, join } from "node:path";
 
 const STAMP = "node_modules/.cache/installed";
 // Only the tests need a compiled add-on and they build it themselves, so running the app needs no compiler.
@@ -23,6 +31,24 @@ function installIfStale() {
   writeFileSync(STAMP, wanted);
 }
 
+/**
+ * For `npm install --global <git URL>`, npm swaps the package's folder, dependencies and all, for a link to
+ * its temporary clone. It then deletes the clone and reports success. This gives it a real folder to unpack into.
+ */
+function undoLinkToTemporaryClone() {
+  const { npm_config_global, npm_config_cache } = process.env;
+  if (npm_config_global !== "true" || !process.cwd().startsWith(realpathSync(npm_config_cache))) return;
+  const { name, dependencies } = JSON.parse(readFileSync("package.json", "utf8"));
+  const installed = join(execSync("npm root --global", { encoding: "utf8" }).trim(), name);
+  if (!existsSync(installed) || realpathSync(installed) !== process.cwd()) return;
+
+  unlinkSync(installed);
+  for (const dependency of Object.keys(dependencies)) {
+    const folder = join("node_modules", dependency);
+    cpSync(folder, join(installed, folder), { recursive: true });
+  }
+}
+
 process.chdir(dirname(import.meta.dirname));
 
 // npm runs "prepare" to pack and to install from git, but also after a plain install here, which needs no build.
@@ -31,6 +57,7 @@ const isPackaging = ["pack", "publish"].includes(npm_command) || npm_config_loca
 if (npm_lifecycle_event === "prepare" && !isPackaging) process.exit();
 
 installIfStale();
+undoLinkToTemporaryClone();
 
 const [command] = process.argv.splice(2, 1);
 const { register } = await import("tsx/esm/api");
