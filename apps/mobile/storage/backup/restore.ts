@@ -1,6 +1,6 @@
 import type { RecordSet } from "@ebike/core/schemas/sync";
-import { nextCopyId } from "@ebike/core/sync/copyIds";
-import { recordsOfBike } from "@ebike/core/sync/recordSets";
+import { livingBikeId } from "@ebike/core/sync/copyIds";
+import { recordsOfBike, undeletedRecordsOfBike } from "@ebike/core/sync/recordSets";
 import { RECORD_TYPES } from "@ebike/core/sync/recordTypes";
 import { settingsKeyToWrite } from "../impactSettings";
 import { currentOwnerId } from "../records";
@@ -21,11 +21,6 @@ function countHistory({ readings, serviceRecords }: RecordSet): number {
   return readings.length + serviceRecords.length;
 }
 
-function without(deleted: Set<string | null>, set: RecordSet): RecordSet {
-  const isLive = ({ id }: { id: string }): boolean => !deleted.has(id);
-  return { ...set, readings: set.readings.filter(isLive), serviceRecords: set.serviceRecords.filter(isLive) };
-}
-
 /** Adds what is missing and updates what is older. It never deletes, and a second run changes nothing. */
 export async function restoreRecords(
   tx: Tx,
@@ -38,8 +33,7 @@ export async function restoreRecords(
   const report: RestoreReport = { written, deletedBikes: [], deletedRecords: 0 };
 
   for (const { id, name } of set.bikes) {
-    let bikeId = id;
-    while (deleted.has(bikeId) && !owners.has(bikeId)) bikeId = nextCopyId(bikeId);
+    const bikeId = livingBikeId(id, deleted, owners);
     const heldBy = owners.get(bikeId);
     if (heldBy === undefined && bikeId !== id && !bringBack.includes(id)) {
       report.deletedBikes.push({ id, name });
@@ -47,8 +41,7 @@ export async function restoreRecords(
     }
 
     const inFile = recordsOfBike(set, id, id);
-    const live = without(deleted, inFile);
-    const wanted = bikeId === id ? live : without(deleted, recordsOfBike(live, id, bikeId));
+    const wanted = undeletedRecordsOfBike(inFile, id, bikeId, deleted);
     report.deletedRecords += countHistory(inFile) - countHistory(wanted);
 
     const placing: Placing = {

@@ -3,9 +3,11 @@ import { toDay } from "@ebike/core/day";
 import { serviceItemId } from "@ebike/core/service/itemId";
 import { serviceOutlook } from "@ebike/core/service/outlook";
 import type { ServiceKind } from "@ebike/core/service/schedule";
+import { sampleRequest } from "@ebike/server/test/support/sampleRequest";
 import { addBike, type BikeDetails } from "../../storage/bikes";
 import { readGarage } from "../../storage/garage";
 import { saveReading } from "../../storage/readings";
+import { queueRequest } from "../../storage/requests";
 import { addServiceRecord } from "../../storage/serviceRecords";
 import { bikeDetails, type TestPhone } from "./testPhone";
 
@@ -22,6 +24,12 @@ export async function addTestBike(phone: TestPhone, details: Partial<BikeDetails
     item: async (kind: ServiceKind) => (await read()).items.find((item) => item.kind === kind)!,
     log: (km: number, date = toDay(phone.now), correctingId?: string) =>
       phone.store.write((tx) => saveReading(tx, id, { km, date }, correctingId)),
+    async requestService(kind: ServiceKind, ...extraKinds: ServiceKind[]) {
+      const { newestRecords } = await read();
+      const request = sampleRequest({ bikeId: id, kind, extraKinds });
+      await phone.store.write((tx) => queueRequest(tx, request, newestRecords));
+      return request.id;
+    },
     markDone: (kind: ServiceKind, doneKm: number, doneDate = toDay(phone.now)) =>
       phone.store.write((tx) =>
         addServiceRecord(tx, {

@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import { defaultImpactSettings } from "@ebike/core/impact/defaults";
 import { EXPORT_FILE_BIKES, EXPORT_FILE_BYTES } from "@ebike/core/sync/limits";
+import { sampleRequest } from "@ebike/server/test/support/sampleRequest";
 import { afterAll, beforeEach, describe, expect, test, vi } from "vitest";
 import { exportFromDevice, exportFromServer, openExportFile } from "@/storage/backup/exportFile";
 import { restoreRecords } from "@/storage/backup/restore";
@@ -9,6 +10,7 @@ import { readGarage } from "@/storage/garage";
 import { readImpactSettings, saveImpactSettings } from "@/storage/impactSettings";
 import { lookUpSerial } from "@/storage/makerCatalogue";
 import { deleteRecord } from "@/storage/records";
+import { queueRequest } from "@/storage/requests";
 import { startSyncRig, syncAll } from "../support/syncingPhone";
 import { logRides } from "../support/testPhone";
 import { addTestBike } from "../support/testRider";
@@ -116,7 +118,11 @@ describe("restoring", () => {
     const unsynced = await rig.openPhone();
     await unsynced.signIn(rider);
     await restore(unsynced, file);
+    await unsynced.store.write((tx) => queueRequest(tx, sampleRequest({ bikeId: bike.id }), {}));
     await syncAll(unsynced);
+    expect(await unsynced.store.read(readGarage)).toMatchObject([
+      { requests: [{ state: "queued", kinds: ["basic"] }] },
+    ]);
     expect((await rig.cloudOf(rider)).readings).toHaveLength(1);
 
     await restore(phone, file, [bike.id]);

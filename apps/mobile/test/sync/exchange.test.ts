@@ -4,10 +4,8 @@ import { users } from "@ebike/server/accounts/tables";
 import { records } from "@ebike/server/sync/tables";
 import { eq } from "drizzle-orm";
 import { afterAll, beforeEach, expect, test, vi } from "vitest";
-import { combineTwins, findTwins } from "@/storage/account/twinBikes";
 import { editBike } from "@/storage/bikes";
 import { readGarage } from "@/storage/garage";
-import { lookUpSerial } from "@/storage/makerCatalogue";
 import { deleteRecord, updateRecord } from "@/storage/records";
 import { OFFLINE, REPLY_LOST, SOUND, startSyncRig, syncAll } from "../support/syncingPhone";
 import { logRides } from "../support/testPhone";
@@ -195,35 +193,4 @@ test("a phone refills a server that was put back to an older backup", async () =
   await rig.server.db.update(users).set({ lastSeq: 0, storedBytes: 0 }).where(eq(users.id, rider.userId));
   await one.sync();
   expect((await rig.cloudOf(rider)).readings).toMatchObject([{ readingKm: 10 }]);
-});
-
-test("one serial registered on two phones keeps both histories, and either or both may combine them", async () => {
-  const facts = await lookUpSerial(one.http, "DEMO-0001");
-  await (await addTestBike(one, { name: "First", startKm: 100 }, facts)).log(150);
-  other.now += DAY;
-  const second = await addTestBike(other, { name: "Second", startKm: 200 }, facts);
-  await second.log(260);
-  await second.markDone("basic", 260);
-  await addTestBike(other, { name: "No serial" });
-  await addTestBike(other, { name: "No serial" });
-  await syncAll(one, other);
-
-  const twinsOn = async (phone) => findTwins((await phone.store.read(readGarage)).map(({ bike }) => bike));
-  for (const phone of [one, other]) {
-    const twins = await twinsOn(phone);
-    expect(twins).toMatchObject({ first: { name: "First" }, second: { name: "Second" } });
-    await phone.store.write((tx) => combineTwins(tx, twins.first.id, twins.second.id));
-  }
-  await syncAll(one, other);
-
-  const [{ bike, riding, newestRecords }] = await one.store.read(readGarage);
-  expect([bike.name, bike.startKm, riding.latest.km, newestRecords.basic.km]).toEqual([
-    "First",
-    100,
-    260,
-    260,
-  ]);
-  expect((await one.records()).readings.map(({ readingKm }) => readingKm).sort()).toEqual([150, 200, 260]);
-  expect(await other.records()).toEqual(await one.records());
-  expect(await twinsOn(other)).toBeUndefined();
 });

@@ -1,3 +1,5 @@
+import { v5 } from "uuid";
+
 // A deleted id is never used again, so a bike that comes back does so as a copy. The copy's ids are
 // derived rather than random: restoring twice, or on two phones, then makes the same copy.
 
@@ -17,6 +19,22 @@ function shifted(id: string, by: number): string {
 
 export function nextCopyId(bikeId: string): string {
   return shifted(bikeId, STEP);
+}
+
+/** The id under which a bike is held, or would come back: its own or a copy's. */
+export function livingBikeId(
+  bikeId: string,
+  deleted: ReadonlySet<string | null>,
+  held: ReadonlyMap<string, unknown>,
+): string {
+  let id = bikeId;
+  while (deleted.has(id) && !held.has(id)) id = nextCopyId(id);
+  return id;
+}
+
+/** The id of the marker which says that one bike was combined into another, rather than just deleted. */
+export function combinationId(keptBikeId: string, goneBikeId: string): string {
+  return v5(goneBikeId, keptBikeId);
 }
 
 /** A record's id under another bike. It is the same whether the record went there in one move or several. */

@@ -12,6 +12,11 @@ export function bikeIdOf(record: SyncedRecord): string | null {
   return "bikeId" in record ? record.bikeId : null;
 }
 
+function without(deleted: ReadonlySet<string | null>, set: RecordSet): RecordSet {
+  const isLive = ({ id }: { id: string }): boolean => !deleted.has(id);
+  return { ...set, readings: set.readings.filter(isLive), serviceRecords: set.serviceRecords.filter(isLive) };
+}
+
 /** One bike's part of a set, as it would be under the id `to`. */
 export function recordsOfBike(set: RecordSet, from: string, to: string): RecordSet {
   const itemIds = new Map(SERVICE_KINDS.map((kind) => [serviceItemId(from, kind), serviceItemId(to, kind)]));
@@ -34,4 +39,14 @@ export function recordsOfBike(set: RecordSet, from: string, to: string): RecordS
     })),
     impactSettings: [],
   };
+}
+
+/** As `recordsOfBike`, less the history that was deleted under either of the bike's ids. */
+export function undeletedRecordsOfBike(
+  set: RecordSet,
+  from: string,
+  to: string,
+  deleted: ReadonlySet<string | null>,
+): RecordSet {
+  return without(deleted, recordsOfBike(without(deleted, set), from, to));
 }
