@@ -4,7 +4,7 @@ import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
 import { OperatorError } from "../operatorError";
 import { DRIZZLE_OPTIONS, type Database, type OpenDatabase } from "./database";
-import { rootCause } from "./failures";
+import { isDatabaseAway, rootCause } from "./failures";
 import { MIGRATIONS, refuseNewerDatabase } from "./version";
 
 const CONNECTIONS = 10;
@@ -40,9 +40,13 @@ function transactionsOn(pool: pg.Pool): Database["transaction"] {
     try {
       const session = sessions.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
       sessions.set(client, session);
-      return await session.transaction(work, config);
-    } finally {
+      const result = await session.transaction(work, config);
       client.release();
+      return result;
+    } catch (error) {
+      // After a timeout the transaction may still be open, and would swallow the connection's next writes.
+      client.release(isDatabaseAway(error));
+      throw error;
     }
   };
 }

@@ -4,7 +4,7 @@ import { describe, expect, it } from "vitest";
 import { scratchDataDir, scratchFolder } from "../support/scratchFolder";
 import { scratchServer } from "../support/scratchServer";
 import { spawnServer } from "../support/serverProcess";
-import { BEHIND_PROXY, EVENTUALLY, killAmidWrites, missingRequests, startWriters } from "./steadyWriters";
+import { BEHIND_PROXY, EVENTUALLY, killAmidWrites, missingWrites, startWriters } from "./steadyWriters";
 
 describe.skipIf(process.env.TEST_DATABASE_URL)(
   "faults on the embedded database",
@@ -12,18 +12,18 @@ describe.skipIf(process.env.TEST_DATABASE_URL)(
   () => {
     it("loses nothing acknowledged when the server is killed, and starts again unaided", async () => {
       const env = { DATA_DIR: await scratchDataDir() };
-      expect(await missingRequests(env, await killAmidWrites(env))).toEqual([]);
+      expect(await missingWrites(env, await killAmidWrites(env))).toEqual([]);
     });
 
     it("stops cleanly amid writes when asked to", async () => {
       const env = { DATA_DIR: await scratchDataDir(), ...BEHIND_PROXY };
       const server = await scratchServer(env);
-      const writers = startWriters(server.url);
+      const writers = await startWriters(server.url);
       await writers.untilMoreAcknowledged();
       expect(await server.stop()).toBe(0);
       await writers.stop();
       expect(writers.statuses).not.toContain(500);
-      expect(await missingRequests(env, writers.acknowledged)).toEqual([]);
+      expect(await missingWrites(env, writers.acknowledged)).toEqual([]);
     });
 
     it("starts after being killed while it was creating the database", async () => {

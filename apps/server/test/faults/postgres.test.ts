@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
-import type pg from "pg";
-import { afterAll, beforeAll, describe, expect, it, onTestFinished } from "vitest";
+import pg from "pg";
+import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from "vitest";
 import { isDatabaseAway } from "../../src/database/failures";
 import { openPostgres } from "../../src/database/postgres";
 import { REQUEST_RULE } from "../../src/requests/routes";
@@ -9,7 +9,7 @@ import { startPostgresCluster, type PostgresCluster } from "../support/postgresC
 import { postRequest, sampleRequest } from "../support/sampleRequest";
 import { scratchServer } from "../support/scratchServer";
 import { runCli } from "../support/serverProcess";
-import { BEHIND_PROXY, EVENTUALLY, killAmidWrites, missingRequests, startWriters } from "./steadyWriters";
+import { BEHIND_PROXY, EVENTUALLY, killAmidWrites, missingWrites, startWriters } from "./steadyWriters";
 
 // These stop their PostgreSQL, so they run one of their own beside the one that the other tests share.
 describe.runIf(process.env.TEST_DATABASE_URL)("faults on PostgreSQL", { timeout: 180_000 }, () => {
@@ -21,7 +21,7 @@ describe.runIf(process.env.TEST_DATABASE_URL)("faults on PostgreSQL", { timeout:
 
   it("loses nothing acknowledged when the server is killed", async () => {
     const env = { DATABASE_URL: await cluster.createDatabase() };
-    expect(await missingRequests(env, await killAmidWrites(env))).toEqual([]);
+    expect(await missingWrites(env, await killAmidWrites(env))).toEqual([]);
   });
 
   it.each(["fast", "immediate"] as const)(
@@ -29,7 +29,7 @@ describe.runIf(process.env.TEST_DATABASE_URL)("faults on PostgreSQL", { timeout:
     async (mode) => {
       const env = { DATABASE_URL: await cluster.createDatabase(), ...BEHIND_PROXY };
       const { url } = await scratchServer(env);
-      const writers = startWriters(url);
+      const writers = await startWriters(url);
       await writers.untilMoreAcknowledged();
 
       await cluster.stop(mode);
@@ -40,8 +40,8 @@ describe.runIf(process.env.TEST_DATABASE_URL)("faults on PostgreSQL", { timeout:
       await writers.stop();
 
       expect([whileAway.status, (await fetch(`${url}/health`)).status]).toEqual([503, 200]);
-      expect(writers.statuses).toEqual(new Set([201, 503]));
-      expect(await missingRequests(env, writers.acknowledged)).toEqual([]);
+      expect(writers.statuses).toEqual(new Set([200, 201, 503]));
+      expect(await missingWrites(env, writers.acknowledged)).toEqual([]);
     },
   );
 
@@ -55,6 +55,25 @@ describe.runIf(process.env.TEST_DATABASE_URL)("faults on PostgreSQL", { timeout:
       expect(await transaction().catch(isDatabaseAway)).toBe(true);
     }
     expect((await transaction()).rows).toEqual([{ one: 1 }]);
+  });
+
+  it("commits the next write after giving up on a transaction that was kept waiting", async () => {
+    const url = await cluster.createDatabase();
+    const { db, close } = await openPostgres(url);
+    onTestFinished(close);
+    const staff = new pg.Client(url);
+    await staff.connect();
+    await staff.query("begin; lock table users");
+
+    const stuck = db.transaction((tx) => {
+      vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"] }).setTimerTickMode("nextTimerAsync");
+      return tx.execute(sql`select from users`);
+    });
+    expect(await stuck.catch(isDatabaseAway).finally(vi.useRealTimers)).toBe(true);
+    await staff.end();
+
+    await db.execute(sql`insert into rate_windows values ('acknowledged', 1, 0)`);
+    expect(await queryPostgres(url, "select key from rate_windows")).toEqual([{ key: "acknowledged" }]);
   });
 
   it("says so when it cannot connect at the start", async () => {
