@@ -33,9 +33,10 @@ describe.skipIf(process.env.TEST_DATABASE_URL)(
       expect((await fetch(`${server.url}/registrations/LW-1`)).status).toBe(200);
 
       expect(await server.stop()).toBe(0);
+      const stderr = expect.stringContaining(`${join(env.DATA_DIR, "demo")}, where no server is running`);
       expect(await Promise.all([1, 2].map(() => runCli(["requests", "--demo"], env)))).toEqual([
-        listed,
-        listed,
+        { ...listed, stderr },
+        { ...listed, stderr },
       ]);
     });
 

@@ -20,11 +20,17 @@ export class TerminalDesk implements Desk {
     await this.opened?.close();
   }
 
-  private open(): Promise<OpenDatabase> {
+  private async open(): Promise<OpenDatabase> {
     const settings = readSettings(process.env);
     if (this.purpose === "live" && !settings.DATABASE_URL && existsSync(embeddedFolder(settings, "demo"))) {
       this.remark("Working on the real data. Add --demo for the demo's, which `npm start` serves.\n");
     }
-    return openDatabase(settings, this.purpose);
+    const opened = await openDatabase(settings, this.purpose);
+    // An empty list from the wrong folder's database looks just like a day without requests.
+    if (opened.hold) {
+      const folder = embeddedFolder(settings, this.purpose);
+      this.remark(`Using ${folder}, where no server is running. DATA_DIR or DATABASE_URL names another.\n`);
+    }
+    return opened;
   }
 }
