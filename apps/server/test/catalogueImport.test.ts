@@ -199,6 +199,8 @@ describe("faulty files", () => {
     ["registrations", "serial,serial,modelId,saleDate", "row 1: two columns are called serial"],
     ["registrations", `${HEADER}\n"LW-1,tour,2025-01-01\nLW-2`, "row 3: Quote Not Closed"],
     ["models", MODELS.replace('"tour",', '"tour"'), /not valid JSON.* on line 4$/],
+    ["models", MODELS.replace("2000 }", "2000 },"), "Unexpected token ']' near line 12"],
+    ["models", MODELS.replace('"Fold 300"', "“Fold 300”"), "Unexpected token '“' near line 19"],
     ["models", JSON.stringify(TOUR), "expected a JSON list"],
     ["models", Buffer.from(MODELS, "latin1"), "line 5: a character is unreadable"],
     ["models", JSON.stringify([TOUR, TOUR]), "entry 2 (tour): entry 1 has the same id"],

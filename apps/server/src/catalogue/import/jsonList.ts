@@ -14,6 +14,14 @@ function lineAt(text: string, position: number): number {
   return text.slice(0, position).split("\n").length;
 }
 
+/** JSON.parse gives either a position, or a stray token with up to ten characters on each side. */
+function withLine({ message }: SyntaxError, text: string): string {
+  const [, cause, cut, excerpt] = /^(Unexpected token '.'), (\.{3})?"(.*)"/s.exec(message) ?? [];
+  if (cause === undefined || excerpt === undefined)
+    return message.replace(/at position (\d+).*/, (_, at) => `on line ${lineAt(text, Number(at))}`);
+  return `${cause} near line ${lineAt(text, text.indexOf(excerpt) + (cut ? 10 : 0))}: ${excerpt}`;
+}
+
 /** The entries, or why there are none. */
 function parseList(text: string): unknown[] | string {
   const undecoded = text.indexOf("\ufffd");
@@ -24,8 +32,7 @@ function parseList(text: string): unknown[] | string {
     if (!Array.isArray(list)) return "expected a JSON list, as in [{...}, {...}]";
     return list.length > MAX_ENTRIES ? `over ${MAX_ENTRIES} entries. Split the file.` : (list as unknown[]);
   } catch (error) {
-    const { message } = error as SyntaxError;
-    return `not valid JSON: ${message.replace(/at position (\d+).*/, (_, at) => `on line ${lineAt(text, Number(at))}`)}`;
+    return `not valid JSON: ${withLine(error as SyntaxError, text)}`;
   }
 }
 
