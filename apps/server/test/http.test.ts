@@ -1,7 +1,9 @@
+import { subscribe, unsubscribe } from "node:diagnostics_channel";
 import { mkdir, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { brotliCompressSync, brotliDecompressSync } from "node:zlib";
 import { sql } from "drizzle-orm";
+import type { FastifyInstance } from "fastify";
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from "vitest";
 import { DEFAULT_BODY_BYTES, MAX_NESTING } from "../src/http/jsonBody";
 import { sampleRequest } from "./support/sampleRequest";
@@ -77,6 +79,27 @@ describe("the log", () => {
 });
 
 describe("the OpenAPI document", () => {
+  it("describes every route that the server has", async () => {
+    const added: string[] = [];
+    const noteRoutes = (message: unknown) =>
+      (message as { fastify: FastifyInstance }).fastify.addHook("onRoute", ({ method, url }) => {
+        if (method !== "HEAD")
+          added.push(`${String(method).toLowerCase()} ${url.replace(/:(\w+)/g, "{$1}")}`);
+      });
+    subscribe("fastify.initialization", noteRoutes);
+    const { app, close } = await startTestServer({ db: server.db });
+    unsubscribe("fastify.initialization", noteRoutes);
+    onTestFinished(close);
+
+    type Paths = Record<string, Record<string, { summary?: string }>>;
+    const { paths } = (await app.inject("/openapi.json")).json<{ paths: Paths }>();
+    const described = Object.entries(paths).flatMap(([path, operations]) =>
+      Object.entries(operations).flatMap(([method, { summary }]) => (summary ? `${method} ${path}` : [])),
+    );
+    expect(added).toContain("put /sync/bikes");
+    expect(described.sort()).toEqual(added.sort());
+  });
+
   it("carries the schemas' rules", async () => {
     const { paths } = (await server.app.inject("/openapi.json")).json();
     const { requestBody, responses } = paths["/service-requests"].post;
