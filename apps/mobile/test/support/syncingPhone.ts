@@ -31,8 +31,8 @@ export function inIdOrder(set: RecordSet): RecordSet {
 }
 
 /** A phone that runs the app's own storage, session and HTTP client. */
-export async function openSyncingPhone(serverUrl: string, now: number) {
-  const device = Object.assign(await openTestPhone({ now }), {
+export async function openSyncingPhone(serverUrl: string, now: number, file?: Buffer) {
+  const device = Object.assign(await openTestPhone({ now, file }), {
     wire: SOUND,
     keychain: null as string | null,
     endings: [] as string[],
