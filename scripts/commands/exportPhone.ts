@@ -1,4 +1,4 @@
-import { stat } from "node:fs/promises";
+import { readFile, stat } from "node:fs/promises";
 import { glob } from "tinyglobby";
 import { exportApp } from "../support/expo";
 
@@ -11,5 +11,14 @@ for (const platform of ["ios", "android"] as const) {
   for (const bundle of await glob(`${folder}/_expo/static/js/**/*.{hbc,js}`)) {
     const { size } = await stat(bundle);
     console.log(`${(size / 1e6).toFixed(2)} MB  ${bundle}`);
+  }
+
+  const metadata = JSON.parse(await readFile(`${folder}/metadata.json`, "utf8"));
+  const assets: { ext: string }[] = metadata.fileMetadata[platform].assets;
+  const fontCount = assets.filter(({ ext }) => ext === "ttf").length;
+  if (fontCount !== 1) {
+    throw new Error(
+      `The ${platform} bundle holds ${fontCount} fonts. Import only MaterialCommunityIcons, by its own path.`,
+    );
   }
 }
