@@ -4,10 +4,11 @@ import { CLI } from "../support/cli";
 import { runInApp } from "../support/expo";
 import { commandArguments, run } from "../support/run";
 
-const lanAddress = Object.values(networkInterfaces())
-  .flat()
-  .find((network) => network?.family === "IPv4" && !network.internal)?.address;
-const HOST = process.env.HOST || lanAddress || "127.0.0.1";
+const lanAddress =
+  Object.values(networkInterfaces())
+    .flat()
+    .find((network) => network?.family === "IPv4" && !network.internal)?.address ?? "127.0.0.1";
+const HOST = process.env.HOST || lanAddress;
 const PORT = process.env.PORT || "8080";
 const EXPO_PUBLIC_API_URL =
   process.env.EXPO_PUBLIC_API_URL || `http://${HOST === "0.0.0.0" ? lanAddress : HOST}:${PORT}`;
