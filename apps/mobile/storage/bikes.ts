@@ -33,7 +33,8 @@ export async function addBike(tx: Tx, details: BikeDetails, maker: MakerFacts = 
     createdAt: tx.now,
   });
   for (const entry of fullSchedule(maker.makerModel?.schedule)) {
-    await insertRecord(tx, "serviceItems", {
+    // Stamped before any edit, since another phone can change an interval before these reach it.
+    await insertRecord({ ...tx, now: 1 }, "serviceItems", {
       ...entry,
       id: serviceItemId(id, entry.kind),
       bikeId: id,

@@ -149,6 +149,20 @@ test("a bike that arrives before its items has all five, and takes the real ones
   expect(await intervals()).toEqual([750, null, 1_500, 3_000, 4_000]);
 });
 
+test("an interval changed before the bike's items arrive beats them, though they come from a faster clock", async () => {
+  one.now += DAY;
+  const bike = await addTestBike(one);
+  one.wire = (send, call) => (call.url === "/sync/service-items" ? OFFLINE : SOUND)(send, call);
+  await expect(one.sync()).rejects.toThrow("offline");
+  await other.sync();
+  const itemId = serviceItemId(bike.id, "basic");
+  await other.store.write((tx) => updateRecord(tx, "serviceItems", itemId, { intervalKm: 700 }));
+  rig.time.now += 1_000;
+  one.wire = SOUND;
+  await syncAll(one, other);
+  expect((await bike.item("basic")).intervalKm).toBe(700);
+});
+
 test("a record that the server refuses holds up no other, and goes once it is corrected", async () => {
   const bike = await addTestBike(one);
   await logRides(one.store, bike.id, 40);
