@@ -43,6 +43,7 @@ export function MonthChart({
   const list = useRef<FlatList>(null);
   const lastCounted = bars.map(({ isCounted }) => isCounted).lastIndexOf(true);
   const [chosenIndex, setChosenIndex] = useState(lastCounted);
+  const [openingIndex, setOpeningIndex] = useState(firstInView(lastCounted));
   const chosen = bars[chosenIndex];
   if (chosen === undefined) return null;
 
@@ -89,7 +90,9 @@ export function MonthChart({
         data={bars}
         keyExtractor={({ month }) => month}
         getItemLayout={(_, index) => ({ index, length, offset: index * length })}
-        initialScrollIndex={firstInView(lastCounted)}
+        initialScrollIndex={openingIndex}
+        // At offset 0 the list would believe that it has yet to reach that index, and draw nothing.
+        onScroll={({ nativeEvent }) => nativeEvent.contentOffset.x <= 0 && setOpeningIndex(0)}
         initialNumToRender={columns}
         windowSize={5}
         renderItem={({ item: { month, amount, isCounted }, index }) => (
