@@ -1,5 +1,3 @@
-import type { View } from "react-native";
-import { captureRef } from "react-native-view-shot";
 import type { Size } from "@/types/sharing";
 
 export function layoutSizeFor({ width, height }: Size): Size {
@@ -7,15 +5,16 @@ export function layoutSizeFor({ width, height }: Size): Size {
 }
 
 /**
- * view-shot draws at the window's density and has no option for it. At a density such as 2.625 the result
- * would have to be resampled, so the density reads as 1 for as long as the capture takes.
+ * Paints the view's one drawing. In a browser view-shot draws at the window's density, and returns a blank
+ * picture instead of an error when it cannot draw SVG.
  */
-export async function capturePng(view: View): Promise<string> {
-  const density = { ...Object.getOwnPropertyDescriptor(window, "devicePixelRatio") };
-  Object.defineProperty(window, "devicePixelRatio", { value: 1, configurable: true });
-  try {
-    return await captureRef(view, { format: "png", result: "base64" });
-  } finally {
-    Object.defineProperty(window, "devicePixelRatio", density);
-  }
+export async function capturePng(view: Element, { width, height }: Size): Promise<string> {
+  const drawing = new XMLSerializer().serializeToString(view.firstElementChild as SVGElement);
+  const image = Object.assign(new Image(), { src: `data:image/svg+xml,${encodeURIComponent(drawing)}` });
+  await image.decode();
+  const canvas = Object.assign(document.createElement("canvas"), { width, height });
+  const context = canvas.getContext("2d");
+  if (context === null) throw new Error("The browser has no room for a canvas");
+  context.drawImage(image, 0, 0, width, height);
+  return canvas.toDataURL("image/png").replace(/^.*?,/, "");
 }
