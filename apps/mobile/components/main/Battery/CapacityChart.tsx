@@ -1,17 +1,14 @@
 import type { CapacityCurve, CurvePoint } from "@ebike/core/battery/curve";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Line, Polygon, Polyline, Text } from "react-native-svg";
 import { palette } from "@/utils/palette";
+import { SVG_FONT } from "../shared/svgFont";
 
 const [WIDTH, HEIGHT] = [300, 130];
 const PLOT = { left: 5, right: WIDTH - 5, top: 36, lowest: HEIGHT - 34 };
-const LABEL = {
-  fontSize: 12,
-  fontWeight: "600",
-  fontFamily: Platform.select({ web: "Roboto, system-ui, sans-serif" }),
-};
+const LABEL = { fontSize: 12, fontWeight: "600", fontFamily: SVG_FONT };
 const LINE = { fill: "none", stroke: palette.blue, strokeWidth: 3, strokeLinecap: "round" } as const;
 
 /** Keeps a centred label inside the chart. */
