@@ -7,16 +7,18 @@ import { postRequest, sendQueuedRequests } from "@/storage/requestQueue";
 import { dropRequests } from "@/storage/requests";
 import { http } from "@/utils/httpClient";
 import { showFailure } from "@/utils/toast";
+import { useAccountLink } from "./useAccountLink";
 import { useBackgroundTask } from "./useBackgroundTask";
 import { useGarage } from "./useGarage";
 import { SENDING_REQUEST } from "./useRequests";
 
 export function useRequestSender(): void {
   const store = useStore();
+  const { session } = useAccountLink();
   const requests = useGarage().flatMap((tracked) => tracked.requests);
   const { mutateAsync: post } = useMutation({
     mutationKey: SENDING_REQUEST,
-    mutationFn: (body: ServiceRequest) => postRequest(http, body),
+    mutationFn: (body: ServiceRequest) => postRequest({ store, http, session }, body),
     onSuccess: ({ state }) => state === "failed" && showFailure(t("booking.refusedToast")),
   });
 

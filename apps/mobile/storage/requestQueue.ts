@@ -2,6 +2,8 @@ import type { ServiceRequest } from "@ebike/core/schemas/serviceRequest";
 import type { AxiosInstance } from "axios";
 import { eq } from "drizzle-orm";
 import { refusalOf } from "@/utils/httpClient";
+import type { AccountSession } from "./account/session";
+import { requireBike } from "./bikes";
 import { readGarage, type BikeRequest } from "./garage";
 import type { Db, Store } from "./store";
 import { serviceRequests, type StoredRequest } from "./tables/serviceRequests";
@@ -13,9 +15,16 @@ async function allRequests(db: Db): Promise<BikeRequest[]> {
 }
 
 /** Rejects unless the server itself has answered for good, one way or the other. */
-export async function postRequest(http: AxiosInstance, body: ServiceRequest): Promise<Outcome> {
+export async function postRequest(
+  { store, http, session }: { store: Store; http: AxiosInstance; session: AccountSession },
+  body: ServiceRequest,
+): Promise<Outcome> {
+  const signIn = await session.current();
+  const { ownerId } = await store.read((db) => requireBike(db, body.bikeId));
+  // Someone else may have signed in while it waited, and their account must not get these details.
+  const headers = { Authorization: signIn?.userId === ownerId && signIn.header };
   try {
-    const { data } = await http.post<{ id?: string } | null>("/service-requests", body);
+    const { data } = await http.post<{ id?: string } | null>("/service-requests", body, { headers });
     // A hotel's sign-in page answers 200 too.
     if (data?.id !== body.id) throw new Error("The reply did not come from the server");
     return { state: "sent", reason: null };

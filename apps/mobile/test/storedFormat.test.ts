@@ -67,7 +67,7 @@ describe("a phone's database of version 1", () => {
     phone.keychain = VERSION_1_RIDER.token;
     await phone.store.write(mergeGuestData);
     await phone.sync();
-    await sendQueuedRequests(phone.store, (request) => postRequest(phone.http, request));
+    await sendQueuedRequests(phone.store, (request) => postRequest(phone, request));
 
     const cloud = (await phone.http.get("/export")).data;
     expect(await phone.records()).toEqual(inIdOrder(cloud));

@@ -74,7 +74,7 @@ export const account = {
     combine: "Combine",
     question: "Combine the two?",
     consequence:
-      "The readings and service records of the later one, “{{second}}”, move to “{{first}}”, and the later one is deleted. Let your other phones sync first.",
+      "The readings and service records of the later one, “{{second}}”, move to “{{first}}”, and the later one is deleted.",
   },
   units: {
     title: "Units",

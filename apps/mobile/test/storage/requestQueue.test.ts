@@ -2,14 +2,16 @@ import { randomUUID } from "node:crypto";
 import type { ServiceRequest } from "@ebike/core/schemas/serviceRequest";
 import { serviceRequests } from "@ebike/server/requests/tables";
 import { sampleRequest } from "@ebike/server/test/support/sampleRequest";
+import { addRider } from "@ebike/server/test/support/testRider";
 import { startTestServer, type TestServer } from "@ebike/server/test/support/testServer";
 import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
+import { mergeGuestData } from "@/storage/account/ownership";
 import { deleteRecord } from "@/storage/records";
 import { postRequest, sendQueuedRequests } from "@/storage/requestQueue";
 import { dropRequests, queueRequest } from "@/storage/requests";
-import { createHttpClient } from "@/utils/httpClient";
 import { retryingTask } from "@/utils/retryingTask";
-import { openTestPhone } from "../support/testPhone";
+import { openSyncingPhone } from "../support/syncingPhone";
+import { atHour, TODAY } from "../support/testPhone";
 import { addTestBike } from "../support/testRider";
 import { startUnreliableLink, type UnreliableLink } from "../support/unreliableLink";
 
@@ -33,12 +35,11 @@ afterAll(async () => {
 const onServer = () => server.db.select().from(serviceRequests);
 
 async function setUp(changes: Partial<ServiceRequest> = {}) {
-  const phone = await openTestPhone();
+  const phone = await openSyncingPhone(link.url, atHour(TODAY));
   const bike = await addTestBike(phone);
   const body = { ...sampleRequest(), bikeId: bike.id, kind: "basic" as const, extraKinds: [], ...changes };
   const queue = (request = body) => phone.store.write((tx) => queueRequest(tx, request, {}));
-  const send = () =>
-    sendQueuedRequests(phone.store, (request) => postRequest(createHttpClient(link.url), request));
+  const send = () => sendQueuedRequests(phone.store, (request) => postRequest(phone, request));
   const states = async () => (await bike.read()).requests.map(({ state }) => state);
   await queue();
   return { phone, bike, body, queue, send, states };
@@ -113,4 +114,21 @@ test("a request for several items asks only for those still undone", async () =>
   await bike.markDone("basic", 0);
   await send();
   expect(await onServer()).toMatchObject([{ kind: "tires", extraKinds: ["brakePads"] }]);
+});
+
+test("a request joins the account that owns its bike, and no other that signs in while it waits", async () => {
+  const { phone, body, queue, send } = await setUp();
+  const [owner, other] = [await addRider(server, Date.now()), await addRider(server, Date.now())];
+  await phone.session.begin(owner);
+  await phone.store.write(mergeGuestData);
+  await send();
+  const waiting = { ...body, id: randomUUID() };
+  await queue(waiting);
+
+  await phone.session.signOut();
+  await phone.session.begin(other);
+  await send();
+
+  const accounts = Object.fromEntries((await onServer()).map(({ id, userId }) => [id, userId]));
+  expect(accounts).toEqual({ [body.id]: owner.userId, [waiting.id]: null });
 });

@@ -109,7 +109,7 @@ describe("one serial registered on two phones", () => {
       await combineOn(which === "this" ? other : one);
       await syncAll(one, other);
 
-      await sendQueuedRequests(other.store, (request) => postRequest(other.http, request));
+      await sendQueuedRequests(other.store, (request) => postRequest(other, request));
       expect((await rider.call("GET", "/export")).json().serviceRequests).toMatchObject([
         { id, bikeId: first.id, kind: "basic", extraKinds: ["tires"] },
       ]);
