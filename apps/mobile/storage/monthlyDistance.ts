@@ -7,11 +7,14 @@ import { bikes } from "./tables/records";
 
 /**
  * The first and last counted reading of each month. Those between them move no distance to another month,
- * so a month costs four index look-ups however many readings it has. `floorKm` is the highest value
+ * so a month costs a few index look-ups however many readings it has. `floorKm` is the highest value
  * before the month, below which a reading is not counted.
  */
 async function readMonthEdges(db: Db, bikeId: string, startKm: number): Promise<OdometerPoint[]> {
   const ofBike = sql`from readings where bikeId = ${bikeId}`;
+  const opening = sql`${ofBike} and date between month || '-01' and month || '-31' and +readingKm >= floorKm
+    order by date, readingKm limit 1`;
+  const closing = sql`${ofBike} and substr(date, 1, 7) = month order by readingKm desc, date desc limit 1`;
   const rows = await db.values<[Day, number, Day, number]>(sql`
     with recursive months (month, floorKm) as (
       select (select min(substr(date, 1, 7)) ${ofBike}), ${startKm}
@@ -20,14 +23,9 @@ async function readMonthEdges(db: Db, bikeId: string, startKm: number): Promise<
         (select min(substr(date, 1, 7)) ${ofBike} and substr(date, 1, 7) > month),
         max(floorKm, (select max(readingKm) ${ofBike} and substr(date, 1, 7) = month))
       from months where month is not null)
-    select opening.date, opening.readingKm, closing.date, closing.readingKm
-    from months
-    join readings opening on opening.rowid = (
-      select rowid ${ofBike} and date between month || '-01' and month || '-31' and +readingKm >= floorKm
-      order by date, readingKm limit 1)
-    join readings closing on closing.rowid = (
-      select rowid ${ofBike} and substr(date, 1, 7) = month
-      order by readingKm desc, date desc limit 1)
+    select (select date ${opening}), (select readingKm ${opening}),
+      (select date ${closing}), (select readingKm ${closing}) as closingKm
+    from months where closingKm >= floorKm
     order by month`);
   return rows.flatMap(([openingDate, openingKm, closingDate, closingKm]) => [
     { date: openingDate, km: openingKm },

@@ -167,17 +167,13 @@ test("every look at the readings is an index search, and none sorts them", async
     detail: string;
   }[];
 
-  expect(plan.map(({ detail }) => detail).filter((step) => /readings|opening|closing/.test(step)))
-    .toMatchInlineSnapshot(`
-    [
+  expect(new Set(plan.map(({ detail }) => detail).filter((step) => step.includes("readings")))).toEqual(
+    new Set([
       "SEARCH readings USING COVERING INDEX readingsByMonth (bikeId=?)",
       "SEARCH readings USING COVERING INDEX readingsByMonth (bikeId=? AND <expr>>?)",
       "SEARCH readings USING COVERING INDEX readingsByMonth (bikeId=? AND <expr>=?)",
-      "SEARCH opening USING INTEGER PRIMARY KEY (rowid=?)",
       "SEARCH readings USING COVERING INDEX readingsByDate (bikeId=? AND date>? AND date<?)",
-      "SEARCH closing USING INTEGER PRIMARY KEY (rowid=?)",
-      "SEARCH readings USING COVERING INDEX readingsByMonth (bikeId=? AND <expr>=?)",
-    ]
-  `);
+    ]),
+  );
   expect(plan.filter(({ parent, detail }) => parent !== 0 && detail.includes("TEMP B-TREE"))).toEqual([]);
 });
