@@ -1,6 +1,8 @@
-import { readdirSync, readFileSync } from "node:fs";
+import { readdirSync, readFileSync, statSync } from "node:fs";
+import { scratchFolder } from "@ebike/server/test/support/scratchFolder";
 import { expect, test } from "vitest";
 import { addBike, editBike } from "@/storage/bikes";
+import { emptyWriteAheadLog } from "@/storage/checkpoint";
 import { readGarage } from "@/storage/garage";
 import { NewerDatabaseError } from "@/storage/migrate";
 import MIGRATIONS from "@/storage/migrations/scripts.json";
@@ -37,6 +39,19 @@ test("a full disk refuses the write whole, and the next one works once there is 
   phone.sqlite.pragma("max_page_count = 100000");
   await bike.log(12);
   expect((await bike.read()).riding.latest.km).toBe(12);
+});
+
+test("emptying the write-ahead log leaves the next launch nothing to replay, and loses nothing", async () => {
+  const file = `${await scratchFolder()}/phone.db`;
+  const phone = await openTestPhone({ file });
+  await (await addTestBike(phone)).log(12);
+  expect(statSync(`${file}-wal`).size).toBeGreaterThan(0);
+
+  await emptyWriteAheadLog(phone.store);
+
+  expect(statSync(`${file}-wal`).size).toBe(0);
+  const { store } = await openTestPhone({ file });
+  expect(await store.read(readGarage)).toMatchObject([{ riding: { latest: { km: 12 } } }]);
 });
 
 test("a database from a newer version is refused and left untouched", async () => {

@@ -1,3 +1,4 @@
+import { useCheckpoint } from "@/hooks/useCheckpoint";
 import { useMakerRefresh } from "@/hooks/useMakerRefresh";
 import { useBackgroundFollowUp } from "@/hooks/usePayment";
 import { useReminders } from "@/hooks/useReminders";
@@ -11,5 +12,6 @@ export function BackgroundWork(): null {
   useMakerRefresh();
   useBackgroundSync();
   useBackgroundFollowUp();
+  useCheckpoint();
   return null;
 }
