@@ -21,7 +21,8 @@ export function RootNavigator(): ReactNode {
       <ReadingSheetHost>
         <Navigator
           initialRouteName={isOnboarded ? "Tabs" : "Onboarding"}
-          screenOptions={{ headerShown: false, animation }}
+          // From iOS 26 a swipe anywhere goes back, which would compete with a row's swipe to Edit.
+          screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}
         >
           <Screen name="Tabs" component={TabNavigator} />
           {Object.entries(stackRoutes).map(([name, page]) => (

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { selectionAsync } from "expo-haptics";
 import { openSettings, openURL } from "expo-linking";
+import { AccessibilityInfo } from "react-native";
 import { launchApp, phone, returnToApp, setOnline, showQrCode } from "./support/app";
 import { IS_ANDROID } from "./support/phone";
 import { expectOdometer, fill, findCamera, findField, press, skipOnboarding } from "./support/rider";
@@ -32,6 +33,7 @@ test("a code that stays in view is taken once, with one tick, and another can fo
   await findCamera();
   await showQrCode("https://example.com/menu");
   await screen.findByText("That code holds no serial");
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("That code holds no serial");
   expect(selectionAsync).not.toHaveBeenCalled();
 
   await showQrCode("NOT-OURS");

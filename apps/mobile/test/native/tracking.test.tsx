@@ -126,6 +126,9 @@ if (IS_ANDROID) {
     await fill({ Reading: "6000" });
     await press("Save");
     await findPage("Is 6,000 km right?");
+    // A new day renders the sheet again under the dialog.
+    setClock("2026-03-11T00:00");
+    await returnToApp();
     await pressAndroidBack();
     await screen.findByRole("button", { name: "Save", busy: false });
     await pressAndroidBack();

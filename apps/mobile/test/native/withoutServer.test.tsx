@@ -8,6 +8,7 @@ test("a build with no API address does all that works offline, says what it cann
   await startWithOverdueBike();
   await pressOnBasic("Book service");
   await screen.findByText("This copy of the app can't send requests");
+  expect(screen.getByRole("button", { name: "Send request" })).toBeDisabled();
   await press("Back");
   await pressOnBasic("Mark done");
   await press("Save");

@@ -64,6 +64,7 @@ function ServiceRequestForm({ tracked, kind, requestId }: Params & { tracked: Tr
       form={form}
       onSubmit={send}
       submitLabel={t("booking.send")}
+      isBlocked={apiAddress === undefined}
       footer={<AppText kind="detail">{t("booking.privacy")}</AppText>}
     >
       {apiAddress === undefined && (

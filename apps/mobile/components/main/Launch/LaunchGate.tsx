@@ -1,11 +1,16 @@
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { hideSplash } from "@/device/splash";
 import { useLaunch, type OpenedApp } from "@/hooks/useLaunch";
 import { BlankSlate } from "../shared/BlankSlate";
 
 export function LaunchGate({ children }: { children: (opened: OpenedApp) => ReactNode }): ReactNode {
   const { t } = useTranslation();
   const launch = useLaunch();
+  useEffect(() => {
+    if (launch.state !== "opening") hideSplash();
+  }, [launch.state]);
+
   if (launch.state === "opening") return null;
   if (launch.state === "open") return children(launch);
   return (

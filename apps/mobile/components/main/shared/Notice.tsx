@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactNode } from "react";
+import { useEffect, type PropsWithChildren, type ReactNode } from "react";
+import { AccessibilityInfo } from "react-native";
 import type { IconName } from "@/types/icon";
 import { tones, type Tone } from "@/utils/palette";
 import { Card } from "./Card";
@@ -25,6 +26,11 @@ export function Notice({
   testID,
   children,
 }: PropsWithChildren<Props>): ReactNode {
+  // Only a browser reads an alert out by itself.
+  useEffect(() => {
+    if (alert) AccessibilityInfo.announceForAccessibility(title);
+  }, [alert, title]);
+
   return (
     <Card tone={tone} role={alert ? "alert" : undefined} testID={testID}>
       <IconLine icon={icon} color={tones[tone].edge} title={title} detail={detail} />

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { useEffect, useRef, type PropsWithChildren, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useRef, type PropsWithChildren, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -36,7 +36,9 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const hasShown = useRef(false);
 
-  useEffect(() => onBack(onClose), [onClose]);
+  // The newest listener gets Back, so subscribing again would take it from a dialog above the sheet.
+  const close = useEffectEvent(onClose);
+  useEffect(() => onBack(() => close()), []);
 
   function announceShown(): void {
     if (!hasShown.current && !holdsInput) onShown();
@@ -72,6 +74,7 @@ export function Sheet({
             role="dialog"
             aria-modal
             aria-label={name}
+            onAccessibilityEscape={onClose}
             style={[styles.content, { paddingBottom: insets.bottom + 16 }]}
           >
             <View style={styles.grip} />

@@ -1,0 +1,4 @@
+// A page has no splash.
+export function holdSplash(): void {}
+
+export function hideSplash(): void {}
