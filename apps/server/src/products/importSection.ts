@@ -10,6 +10,7 @@ import type { Database } from "../database/database";
 import { rootCause } from "../database/failures";
 import { OperatorError } from "../operatorError";
 import { printable } from "../staff/printable";
+import { decimalPriceProblems } from "./decimalPrices";
 import { readPicture, storePicture } from "./pictureFile";
 import { products } from "./tables";
 
@@ -17,7 +18,7 @@ const BATCH_ROWS = 500;
 const LINK = /^[a-z]{2,}:/i;
 const CURRENCIES = new Set(Intl.supportedValuesOf("currency"));
 
-const { category, priceCents, currency } = productSchema.shape;
+const { category, name, priceCents, currency } = productSchema.shape;
 
 const imageSchema = requiredText(2_000).refine(
   (image) => !LINK.test(image) || (image.startsWith("https://") && URL.canParse(image)),
@@ -28,6 +29,7 @@ const imageSchema = requiredText(2_000).refine(
 const productEntrySchema = z.strictObject({
   ...productSchema.shape,
   category: z.string().trim().toLowerCase().pipe(category),
+  name: z.string().overwrite(printable).pipe(name),
   priceCents: z.int("Expected a whole number of the smallest unit, such as 1999 for 19.99").pipe(priceCents),
   currency: z
     .string()
@@ -79,7 +81,8 @@ async function requireOneCurrency(tx: Database): Promise<void> {
 }
 
 export async function checkProducts(text: string, folder: string): Promise<CheckedFile> {
-  const { rows, problems } = readJsonList(text, productEntrySchema);
+  const { rows, problems: entryProblems } = readJsonList(text, productEntrySchema);
+  const problems = [...entryProblems, ...decimalPriceProblems(text)];
   const picturePaths = new Map<string, string>();
   for (const { id, imageUrls } of rows) {
     for (const image of imageUrls.filter((one) => !LINK.test(one) && !picturePaths.has(one))) {

@@ -126,6 +126,18 @@ describe("catalogue import --products", () => {
     expect(await listed(live)).toEqual([]);
   });
 
+  it.each(["59.00", "59.0", "2.000"])("does not take a price of %s for a few cents", async (price) => {
+    const file = JSON.stringify([LOCK], null, 2).replace("4990", price);
+    const result = await importProducts([], { "products.json": file });
+    expect(result.stderr).toContain(`line 6: priceCents: ${price} has decimals`);
+    expect(await listed(live)).toEqual([]);
+  });
+
+  it("makes one line of a name that was pasted with tabs or line breaks", async () => {
+    await importProducts([{ ...LOCK, name: "Café\tlock\r\nwith key\n" }]);
+    expect(await listed(live)).toMatchObject([{ name: "Café lock with key" }]);
+  });
+
   it("changes the shop's currency only for all its products at once", async () => {
     await importProducts([LOCK, RACK]);
     const inYen = { ...LOCK, currency: "JPY", priceCents: 7_800 };
