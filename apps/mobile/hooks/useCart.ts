@@ -26,7 +26,7 @@ export function useCart(): UseQueryResult<StoredCart> {
 export interface CartActions {
   add(product: Product): void;
   step(productId: string, step: 1 | -1): void;
-  remove(productId: string): void;
+  remove(productIds: string[]): void;
 }
 
 export function useCartActions(): CartActions {
@@ -35,6 +35,6 @@ export function useCartActions(): CartActions {
     add: (product) => void store.write((tx) => addToCart(tx, product)).catch(reportFailedSave),
     step: (productId, step) =>
       void store.write((tx) => stepQuantity(tx, productId, step)).catch(reportFailedSave),
-    remove: (productId) => void store.write((tx) => removeFromCart(tx, productId)).catch(reportFailedSave),
+    remove: (productIds) => void store.write((tx) => removeFromCart(tx, productIds)).catch(reportFailedSave),
   };
 }

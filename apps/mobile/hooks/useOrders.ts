@@ -13,6 +13,7 @@ import { useLocalQuery } from "./useLocalQuery";
 import { useRefreshInFront } from "./useRefreshInFront";
 
 const ONE_ORDER = "order";
+const ACCOUNT_ORDERS = "accountOrders";
 const LOOK_EVERY_MS = 3_000;
 
 export interface OrderList {
@@ -27,7 +28,7 @@ export function useOrderList(): OrderList {
   const userId = useAccount()?.userId;
   const held = useLocalQuery(["orders"], readHeldOrders);
   const remote = useQuery({
-    queryKey: ["accountOrders", userId],
+    queryKey: [ACCOUNT_ORDERS, userId],
     queryFn: () => (userId === undefined ? [] : fetchAccountOrders(http)),
     gcTime: 0,
   });
@@ -46,10 +47,11 @@ export interface WatchedOrder {
   remote: Pick<UseQueryResult, "isError" | "refetch">;
 }
 
-/** Keeps asking while the order is pending. One that this device holds can be read offline. */
+/** Keeps asking while the order is pending. One that this device holds or has listed can be read offline. */
 export function useOrder(id: string): WatchedOrder {
   const store = useStore();
   const held = useLocalQuery([ONE_ORDER, id], (db) => readHeldOrder(db, id));
+  const listed = useQueryClient().getQueryData<Order[]>([ACCOUNT_ORDERS, useAccount()?.userId]);
   const remote = useQuery({
     queryKey: [ONE_ORDER, id],
     queryFn: () => callOrder(store, http, id, "read"),
@@ -59,7 +61,8 @@ export function useOrder(id: string): WatchedOrder {
   });
   // Unlike the query's own flag, this holds steady while the next try is under way.
   const isError = remote.errorUpdatedAt > remote.dataUpdatedAt;
-  return { order: held.data?.body ?? remote.data, remote: { isError, refetch: remote.refetch } };
+  const order = held.data?.body ?? remote.data ?? listed?.find((one) => one.id === id);
+  return { order, remote: { isError, refetch: remote.refetch } };
 }
 
 export interface OrderActions {

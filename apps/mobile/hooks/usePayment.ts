@@ -1,15 +1,30 @@
+import type { Order } from "@ebike/core/schemas/order";
+import { useNavigation } from "@react-navigation/native";
 import { useIsMutating, useMutation, useQueryClient } from "@tanstack/react-query";
 import { t } from "i18next";
 import { useStore } from "@/context/store";
 import { returnTo } from "@/device/paymentPage";
 import { followUpAttempt, pay, readLastAttempt, type Purchase } from "@/storage/shop/attempt";
+import type { StackParams } from "@/types/navigation";
 import { http } from "@/utils/httpClient";
-import { showSuccess } from "@/utils/toast";
+import { showFailure, showSuccess } from "@/utils/toast";
 import { useBackgroundTask } from "./useBackgroundTask";
 import { useOrderActions } from "./useOrders";
 import { SHOP_CATALOGUE } from "./useShopCatalogue";
 
 const PAYING = { mutationKey: ["paying"] };
+const SCREENS_THAT_SHOW_OUTCOME: (keyof StackParams)[] = ["Cart", "Checkout", "Order"];
+
+/** Tells a buyer who has gone elsewhere how their payment ended. Null is an attempt that made no order. */
+function useOutcomeToast(): (order: Order | null) => void {
+  const navigation = useNavigation();
+  return (order) => {
+    const front = navigation.getState()?.routes.at(-1)?.name;
+    if (order?.state === "pending" || SCREENS_THAT_SHOW_OUTCOME.some((name) => name === front)) return;
+    if (order?.state === "paid") showSuccess(t("orders.paidToast", { id: order.id }));
+    else showFailure(t("orders.unpaidToast"));
+  };
+}
 
 export function useIsPaying(): boolean {
   return useIsMutating(PAYING) > 0;
@@ -20,14 +35,17 @@ export function usePay(): (purchase: Omit<Purchase, "returnTo">) => Promise<unkn
   const store = useStore();
   const queryClient = useQueryClient();
   const { confirm } = useOrderActions();
+  const toastOutcome = useOutcomeToast();
   const { mutateAsync } = useMutation({
     ...PAYING,
     mutationFn: async (purchase: Omit<Purchase, "returnTo">) => {
       const order = await pay(store, http, { ...purchase, returnTo });
-      if (order !== null) return void confirm(order);
+      const isAnswered = order !== null || (await store.read(readLastAttempt))?.isRefused;
+      if (!isAnswered) return;
+      toastOutcome(order);
       // A refusal means that prices, stock or payment have changed.
-      const wasRefused = (await store.read(readLastAttempt))?.isOpen === false;
-      if (wasRefused) await queryClient.refetchQueries({ queryKey: SHOP_CATALOGUE });
+      if (order === null) await queryClient.refetchQueries({ queryKey: SHOP_CATALOGUE });
+      else void confirm(order);
     },
   });
   return mutateAsync;
@@ -37,12 +55,13 @@ export function usePay(): (purchase: Omit<Purchase, "returnTo">) => Promise<unkn
 export function useFollowUp(): () => Promise<boolean> {
   const store = useStore();
   const queryClient = useQueryClient();
+  const toastOutcome = useOutcomeToast();
   return async () => {
     const attempt = await store.read(readLastAttempt);
     // Asking would close an attempt that is still on its way.
     if (!attempt?.isOpen || queryClient.isMutating(PAYING) > 0) return false;
     const order = await followUpAttempt(store, http, attempt.key);
-    if (order?.state === "paid") showSuccess(t("orders.paidToast", { id: order.id }));
+    toastOutcome(order);
     return order?.state === "pending";
   };
 }

@@ -6,6 +6,7 @@ export const shop = {
   categories: { all: "All", bikes: "Bikes", racks: "Racks", locks: "Locks", bags: "Bags", tools: "Tools" },
   fitsMyBike: "Fits my bike",
   empty: "Nothing is on sale yet",
+  emptyDetail: "Look again later for the maker's bikes and accessories.",
   noMatch: "Nothing matches these filters",
   showAll: "Show everything",
   inStock: "In stock",
@@ -44,8 +45,8 @@ export const cart = {
   total: "Total",
   blocked_one: "An item is out of stock",
   blocked_other: "{{count}} items are out of stock",
-  blockedDetail_one: "Remove it from your cart to pay for the rest.",
-  blockedDetail_other: "Remove them from your cart to pay for the rest.",
+  blockedDetail_one: "You can't pay while it is in your cart.",
+  blockedDetail_other: "You can't pay while they are in your cart.",
   removeBlocked_one: "Remove it",
   removeBlocked_other: "Remove them",
 } as const;
@@ -73,6 +74,8 @@ export const checkout = {
   misplacedCard: "This looks like a card number, which doesn't belong here",
   pay: "Pay",
   payTotal: "Pay {{total}}",
+  newTotal: "Pay the new total?",
+  newTotalDetail: "The total has changed to {{total}} since you opened the checkout.",
   privacy: "Your contact details and address go to the shop, to deliver this order.",
 } as const;
 
@@ -111,6 +114,7 @@ export const orders = {
   thanksDetail: "You can find it again under Account.",
   notCharged: "Nothing was charged for this order.",
   paidToast: "Order {{id}} is paid",
+  unpaidToast: "Your payment didn't go through. Nothing was charged, and your cart is kept.",
   states: { pending: "Pending", paid: "Paid", failed: "Failed", cancelled: "Cancelled" },
   number: "Order number",
   placed: "Placed",

@@ -22,6 +22,8 @@ export interface Attempt {
   stage: "unanswered" | OrderState | CheckoutRefusal["code"];
   /** It may have charged, or yet may, so no other can start. */
   isOpen: boolean;
+  /** It made no order, and never will. */
+  isRefused: boolean;
   order: Order | null;
 }
 
@@ -32,7 +34,8 @@ export async function readLastAttempt(db: Db): Promise<Attempt | null> {
     .leftJoin(orders, eq(orders.token, lastAttempt.key));
   if (row === undefined) return null;
   const stage = row.refusal ?? row.order?.state ?? "unanswered";
-  return { key: row.key, stage, isOpen: stage === "unanswered" || stage === "pending", order: row.order };
+  const isOpen = stage === "unanswered" || stage === "pending";
+  return { key: row.key, stage, isOpen, isRefused: row.refusal !== null, order: row.order };
 }
 
 async function beginAttempt({ db, newId }: Tx, { lines }: Purchase): Promise<string | null> {

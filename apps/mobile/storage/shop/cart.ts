@@ -1,7 +1,7 @@
 import type { CartLine } from "@ebike/core/schemas/order";
 import type { Product } from "@ebike/core/schemas/product";
 import { MAX_CART_LINES, QUANTITY } from "@ebike/core/shop/cart";
-import { eq, lt, ne, sql, type SQL } from "drizzle-orm";
+import { eq, inArray, lt, ne, sql, type SQL } from "drizzle-orm";
 import type { Db, Tx } from "../store";
 import { cartLines, type StoredLine } from "../tables/shop";
 
@@ -38,8 +38,8 @@ export async function stepQuantity({ db }: Tx, productId: string, step: 1 | -1):
     .where(eq(cartLines.productId, productId));
 }
 
-export async function removeFromCart({ db }: Tx, productId: string): Promise<void> {
-  await db.delete(cartLines).where(eq(cartLines.productId, productId));
+export async function removeFromCart({ db }: Tx, productIds: string[]): Promise<void> {
+  await db.delete(cartLines).where(inArray(cartLines.productId, productIds));
 }
 
 /** What was added while the payment was open stays. */

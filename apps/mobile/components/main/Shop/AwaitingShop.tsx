@@ -6,8 +6,14 @@ import type { PendingQuery } from "../shared/Pending";
 import { SkeletonCards } from "../shared/SkeletonCards";
 import { RetryButton } from "./RetryButton";
 
+interface Props {
+  query: PendingQuery;
+  /** Replaces the usual advice. */
+  detail?: string;
+}
+
 /** Stands in for what the shop's server has not given: skeletons while it is asked, a retry once that has failed. */
-export function AwaitingShop({ query }: { query: PendingQuery }): ReactNode {
+export function AwaitingShop({ query, detail }: Props): ReactNode {
   const { t } = useTranslation();
   if (!query.isError) return <SkeletonCards count={4} />;
   const hasServer = apiAddress !== undefined;
@@ -15,7 +21,7 @@ export function AwaitingShop({ query }: { query: PendingQuery }): ReactNode {
     <BlankSlate
       icon="cloud-off-outline"
       title={t("shop.unavailable")}
-      detail={t(hasServer ? "shop.unavailableDetail" : "shop.noServer")}
+      detail={detail ?? t(hasServer ? "shop.unavailableDetail" : "shop.noServer")}
     >
       {hasServer && <RetryButton retry={query.refetch} />}
     </BlankSlate>

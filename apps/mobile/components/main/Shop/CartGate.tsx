@@ -67,7 +67,7 @@ function PricedGate({ stored, title, children }: Props & { stored: StoredCart })
   if (catalogue.data === undefined) {
     return (
       <Page title={title}>
-        <AwaitingShop query={catalogue} />
+        <AwaitingShop query={catalogue} detail={attempt?.isOpen ? t("payment.unanswered") : undefined} />
       </Page>
     );
   }

@@ -59,11 +59,13 @@ export function CartLineCard(line: PricedLine<StoredLine>): ReactNode {
             icon="delete-outline"
             color={palette.redText}
             label={t("cart.remove", { name })}
-            onPress={() => actions.remove(productId)}
+            onPress={() => actions.remove([productId])}
           />
         </Row>
         {onSale && (
-          <AppText kind="subheading">{formatPrice(onSale.priceCents * qty, onSale.currency)}</AppText>
+          <AppText kind="subheading" style={styles.price}>
+            {formatPrice(onSale.priceCents * qty, onSale.currency)}
+          </AppText>
         )}
       </Row>
     </Card>
@@ -73,4 +75,5 @@ export function CartLineCard(line: PricedLine<StoredLine>): ReactNode {
 const styles = StyleSheet.create({
   stepper: { borderRadius: 23, borderWidth: 1, borderColor: palette.border, backgroundColor: palette.page },
   quantity: { minWidth: 22 },
+  price: { marginLeft: "auto" },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { usePreferences } from "@/context/preferences";
 import { usePay } from "@/hooks/usePayment";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { useTotalAgreement } from "@/hooks/useTotalAgreement";
 import { formatTotal } from "@/utils/shopText";
 import { AppText } from "../shared/AppText";
 import { ContactFields, NO_CONTACT } from "../shared/form/ContactFields";
@@ -19,6 +20,7 @@ function CheckoutForm({ cart }: { cart: ReadyCart }): ReactNode {
   const [preferences, changePreferences] = usePreferences();
   const pay = usePay();
   const { lines, total, payment } = cart;
+  const agreesTo = useTotalAgreement(total);
   const form = useSchemaForm(() => checkoutFormRules(payment.testCards), {
     ...(preferences.contact ?? NO_CONTACT),
     address: cart.lastAddress ?? NO_ADDRESS,
@@ -27,7 +29,7 @@ function CheckoutForm({ cart }: { cart: ReadyCart }): ReactNode {
   const { control } = form;
 
   async function submit(details: CheckoutDetails): Promise<void> {
-    if (total === null) return;
+    if (total === null || !(await agreesTo(total))) return;
     changePreferences({ contact: details.contact });
     await pay({ ...details, ...total, lines: lines.map(({ productId, qty }) => ({ productId, qty })) });
   }
@@ -55,7 +57,7 @@ function CheckoutForm({ cart }: { cart: ReadyCart }): ReactNode {
       {payment.testCards.length > 0 ? (
         <TestCardFields control={control} testCards={payment.testCards} />
       ) : (
-        <AppText tone="neutral">{t("checkout.onPage")}</AppText>
+        payment.isAvailable && <AppText tone="neutral">{t("checkout.onPage")}</AppText>
       )}
       <ReceiptCard
         total={total}

@@ -19,7 +19,7 @@ export function OutOfStockNotice({ productIds }: { productIds: string[] }): Reac
       <PillButton
         danger
         label={t("cart.removeBlocked", { count })}
-        onPress={() => productIds.forEach((id) => actions.remove(id))}
+        onPress={() => actions.remove(productIds)}
       />
     </Notice>
   );

@@ -67,13 +67,9 @@ export function ProductList({
         </Stack>
       }
       ListEmptyComponent={
-        catalogue.products.length === 0 ? (
-          <BlankSlate icon="shopping-outline" title={t("shop.empty")} />
-        ) : (
-          <BlankSlate icon="magnify" title={t("shop.noMatch")}>
-            <PillButton label={t("shop.showAll")} onPress={() => setFilters(NO_FILTERS)} />
-          </BlankSlate>
-        )
+        <BlankSlate icon="magnify" title={t("shop.noMatch")}>
+          <PillButton label={t("shop.showAll")} onPress={() => setFilters(NO_FILTERS)} />
+        </BlankSlate>
       }
     />
   );

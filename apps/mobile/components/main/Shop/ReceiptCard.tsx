@@ -2,6 +2,7 @@ import type { OrderLine } from "@ebike/core/schemas/order";
 import type { Total } from "@ebike/core/shop/cart";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { Divider } from "react-native-paper";
 import { formatPrice } from "@/utils/shopText";
 import { AppText } from "../shared/AppText";
@@ -18,8 +19,8 @@ export function ReceiptCard({ lines, total }: { lines: ReceiptLine[]; total: Tot
   return (
     <Card>
       {lines.map(({ productId, name, qty, priceCents }) => (
-        <Row key={productId} testID={`line-${productId}`} spread accessible>
-          <AppText>{t("cart.line", { qty, name })}</AppText>
+        <Row key={productId} testID={`line-${productId}`} wrap top accessible style={styles.line}>
+          <AppText style={styles.name}>{t("cart.line", { qty, name })}</AppText>
           {total && priceCents !== undefined ? (
             <AppText>{formatPrice(priceCents * qty, total.currency)}</AppText>
           ) : (
@@ -32,3 +33,9 @@ export function ReceiptCard({ lines, total }: { lines: ReceiptLine[]; total: Tot
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { justifyContent: "flex-end" },
+  // A long name wraps beside its price, until the price needs half of the row.
+  name: { flexGrow: 1, flexBasis: "50%" },
+});

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { useRefreshInFront } from "@/hooks/useRefreshInFront";
 import { useShopCatalogue } from "@/hooks/useShopCatalogue";
+import { BlankSlate } from "../shared/BlankSlate";
 import { pageContent, PageFrame } from "../shared/PageFrame";
 import { AwaitingShop } from "./AwaitingShop";
 import { CartButton } from "./CartButton";
@@ -14,11 +15,15 @@ export function ShopPage(): ReactNode {
   useRefreshInFront(query.refetch);
   return (
     <PageFrame title={t("tabs.Shop")} action={<CartButton />}>
-      {query.isSuccess ? (
+      {query.isSuccess && query.data.products.length > 0 ? (
         <ProductList catalogue={query.data} refetch={query.refetch} />
       ) : (
         <ScrollView contentContainerStyle={pageContent}>
-          <AwaitingShop query={query} />
+          {query.isSuccess ? (
+            <BlankSlate icon="shopping-outline" title={t("shop.empty")} detail={t("shop.emptyDetail")} />
+          ) : (
+            <AwaitingShop query={query} />
+          )}
         </ScrollView>
       )}
     </PageFrame>
