@@ -1,5 +1,4 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 import axios, { AxiosError } from "axios";
 import { AppState, Linking } from "react-native";
@@ -27,13 +26,11 @@ jest.mock("@/device/clock", () => ({ systemClock: require("./phone").readClock }
 
 configure({ asyncUtilTimeout: 20_000 });
 
-// A closed app's cache timers would keep Jest waiting for minutes.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
-  clearTimeout: (timer) => clearTimeout(timer),
-  clearInterval: (timer) => clearInterval(timer),
-});
+// Sentry's timers and a closed app's cache timers would keep Jest waiting.
+for (const name of ["setTimeout", "setInterval"]) {
+  const startTimer = globalThis[name];
+  globalThis[name] = (...timing) => startTimer(...timing).unref();
+}
 
 const sendOverHttp = axios.getAdapter("http");
 axios.defaults.proxy = false;
