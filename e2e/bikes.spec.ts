@@ -25,9 +25,13 @@ test("onboarding leads to Add Bike, and shows only once", async ({ page }) => {
   await expect(shown(page, "<b>Blue</b> {{name}}")).toHaveCount(1);
 });
 
-test("each limit of the bike form has its message, and what was typed stays", async ({ page }) => {
+test("each limit of the bike form brings its message into view, and what was typed stays", async ({
+  page,
+}) => {
   await skipOnboarding(page);
+  await page.setViewportSize({ width: 320, height: 480 });
   await tap(page, "Add Bike");
+  await fill(page, { Name: "Commuter" });
   for (const [label, typed, message] of [
     ["Name", "x".repeat(41), "Use at most 40 characters"],
     ["Name", "  ", "This can't be empty"],
@@ -40,10 +44,12 @@ test("each limit of the bike form has its message, and what was typed stays", as
     ["Battery capacity", "2001", "Must be at most 2,000"],
     ["Battery capacity", "500.5", "Enter a whole number"],
   ] as const) {
+    const valid = await field(page, label).inputValue();
     await fill(page, { [label]: typed });
     await tap(page, "Save");
-    await expect(shown(page, message)).toBeVisible();
+    await expect(shown(page, message)).toBeInViewport();
     await expect(field(page, label)).toHaveValue(typed);
+    await fill(page, { [label]: valid });
   }
 });
 

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
-import { Keyboard } from "react-native";
+import { Keyboard, ScrollView, View } from "react-native";
 import { launchApp, phone, pressAndroidBack, returnToApp } from "./support/app";
 import { openDatePicker, pickDay } from "./support/datePicker";
 import { IS_ANDROID, setClock } from "./support/phone";
@@ -83,6 +83,19 @@ test("the date picker still opens when a journey west puts today before the purc
   await returnToApp();
   await press("Update");
   expect(await openDatePicker("Date")).toEqual({ day: "2026-03-09", min: "2026-03-09", max: "2026-03-09" });
+});
+
+test("Save scrolls to a date that it refuses, leaving room for the label", async () => {
+  await launchApp();
+  await press("Add my bike");
+  await fill({ Name: "Commuter", "Starting odometer": "500" });
+  await press("I know when", "radio");
+  await fill({ "Last service odometer": "400" });
+  jest
+    .mocked(View.prototype.measureLayout)
+    .mockImplementationOnce((_content, report) => report(0, 700, 358, 44));
+  await press("Save");
+  await waitFor(() => expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 636 }));
 });
 
 test("a sheet opened from a form puts that form's keyboard away", async () => {

@@ -8,10 +8,13 @@ type Props<Typed extends FieldValues, Parsed> = FieldProps<Typed, Parsed> & { mi
 
 export function DateField<Typed extends FieldValues, Parsed>(props: Props<Typed, Parsed>): ReactNode {
   const { control, name, label, hint, min, max } = props;
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
-      <DateInput label={label} value={field.value} onChange={field.onChange} min={min} max={max} />
+      <DateInput ref={ref} label={label} value={value} onChange={onChange} min={min} max={max} />
     </FieldFrame>
   );
 }

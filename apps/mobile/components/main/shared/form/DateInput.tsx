@@ -1,9 +1,10 @@
 import { toDate, toDay, type Day } from "@ebike/core/day";
 import DateTimePicker from "@react-native-community/datetimepicker";
-import { useState, type ReactNode } from "react";
+import { useContext, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, Platform, StyleSheet } from "react-native";
+import { Keyboard, Platform, StyleSheet, type View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
+import { ScrollToFieldContext } from "@/context/formScroll";
 import { useToday } from "@/context/today";
 import { formatDay } from "@/utils/format";
 import { palette } from "@/utils/palette";
@@ -12,6 +13,8 @@ import { Icon } from "../Icon";
 import { Row } from "../Row";
 
 export interface DateInputProps {
+  /** A form focuses the first field that it refuses, which brings the error into view. */
+  ref: Ref<{ focus: () => void }>;
   label: string;
   /** A day, or empty. */
   value: string;
@@ -26,7 +29,7 @@ function withinLimits(day: Day, min: Day | undefined, max: Day | undefined): Day
 }
 
 /** Android shows the picker as a dialog; iOS unfolds a calendar under the field. */
-export function DateInput({ label, value, onChange, min, max }: DateInputProps): ReactNode {
+export function DateInput({ ref, label, value, onChange, min, max }: DateInputProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
@@ -34,6 +37,9 @@ export function DateInput({ label, value, onChange, min, max }: DateInputProps):
   // A journey west can put today before the purchase, and the picker throws when its limits cross.
   const earliest = min && withinLimits(min, undefined, max);
   const shown = withinLimits(value || today, earliest, max);
+  const field = useRef<View>(null);
+  const scrollToField = useContext(ScrollToFieldContext);
+  useImperativeHandle(ref, () => ({ focus: () => field.current && scrollToField?.(field.current) }));
 
   function toggle(): void {
     Keyboard.dismiss();
@@ -50,6 +56,7 @@ export function DateInput({ label, value, onChange, min, max }: DateInputProps):
   return (
     <>
       <TouchableRipple
+        ref={field}
         role="button"
         aria-label={label}
         aria-valuetext={text}

@@ -1,10 +1,13 @@
-import type { CSSProperties, ReactNode } from "react";
+import { useImperativeHandle, useRef, type CSSProperties, type ReactNode } from "react";
 import { palette } from "@/utils/palette";
 import type { DateInputProps } from "./DateInput";
 
-export function DateInput({ label, value, onChange, min, max }: DateInputProps): ReactNode {
+export function DateInput({ ref, label, value, onChange, min, max }: DateInputProps): ReactNode {
+  const input = useRef<HTMLInputElement>(null);
+  useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }));
   return (
     <input
+      ref={input}
       type="date"
       aria-label={label}
       value={value}
