@@ -99,10 +99,7 @@ export async function readGarage(db: Db): Promise<GarageEntry[]> {
     const newestRecords = Object.fromEntries(histories.map((item) => [item.kind, item.newestRecord]));
     const requests = allRequests
       .filter(({ bikeId }) => bikeId === entry.bike.id)
-      .map((request) => ({
-        ...request,
-        kinds: openKinds(request.body, request.priorRecords, newestRecords),
-      }));
+      .map((request) => ({ ...request, kinds: openKinds(request, entry.bike, histories) }));
     return { ...entry, histories, newestRecords, requests };
   });
 }

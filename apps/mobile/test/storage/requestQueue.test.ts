@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { plusDays } from "@ebike/core/day";
 import type { ServiceRequest } from "@ebike/core/schemas/serviceRequest";
 import { serviceRequests } from "@ebike/server/requests/tables";
 import { sampleRequest } from "@ebike/server/test/support/sampleRequest";
@@ -108,6 +109,29 @@ test("Mark done holds a request back, and Undo lets it go", async () => {
   await send();
   expect(await onServer()).toHaveLength(1);
 });
+
+test.each([
+  { record: "before the last known one", servicedDaysAgo: 30, doneDaysAgo: 60, sent: 1 },
+  { record: "that leaves the item overdue", servicedDaysAgo: 400, doneDaysAgo: 200, sent: 1 },
+  { record: "that shows the item was seen to", servicedDaysAgo: 400, doneDaysAgo: 7, sent: 0 },
+])(
+  "after entering a past service $record, $sent request goes",
+  async ({ servicedDaysAgo, doneDaysAgo, sent }) => {
+    const phone = await openSyncingPhone(link.url, atHour(TODAY));
+    const { odometerKm } = sampleRequest().bike;
+    const bike = await addTestBike(phone, {
+      purchaseDate: plusDays(TODAY, -900),
+      startKm: odometerKm,
+      baseline: "serviced",
+      servicedOn: plusDays(TODAY, -servicedDaysAgo),
+      servicedKm: odometerKm,
+    });
+    await bike.requestService("basic");
+    await bike.markDone("basic", odometerKm, plusDays(TODAY, -doneDaysAgo));
+    await sendQueuedRequests(phone.store, (request) => postRequest(phone, request));
+    expect(await onServer()).toHaveLength(sent);
+  },
+);
 
 test("a request for several items asks only for those still undone", async () => {
   const { bike, send } = await setUp({ extraKinds: ["tires", "brakePads"] });
