@@ -3,6 +3,7 @@ import {
   addBike,
   button,
   CONTACT,
+  daysAgo,
   field,
   fill,
   logReading,
@@ -109,6 +110,14 @@ test.describe("with no booking link", () => {
     await markDone(page, {}, basic(page));
     await logReading(page, 4200);
     await expect(basic(page)).not.toContainText("Request sent");
+  });
+
+  test("once its day has passed, a sent request says what to do next", async ({ page }) => {
+    await requestBasic(page);
+    await expect(basic(page)).toContainText("The workshop will contact you");
+    await page.clock.setSystemTime(`${daysAgo(-2)}T12:00`);
+    await page.reload();
+    await expect(basic(page)).toContainText(/Request sent.*which has passed\. Mark it done once serviced/);
   });
 
   test("a call with no answer times out after 15 seconds and stays queued", async ({ page }) => {

@@ -27,6 +27,8 @@ export const booking = {
     sending: "You asked for {{day}}.",
     queued: "Your request for {{day}} is saved, and goes out when the app is next online.",
     sent: "You asked for {{day}}. The workshop will contact you to confirm.",
+    dayPassed:
+      "You asked for {{day}}, which has passed. Mark it done once serviced, or book again if you hear nothing.",
     failed: "The workshop's server refused it.",
   },
   refusedToast: "A service request was refused. Open the item to resend it.",
