@@ -28,7 +28,7 @@ test("with no distance it says what to do, and a previous owner's distance never
 }) => {
   await skipOnboarding(page);
   await addBike(page, { "Starting odometer": "8000" });
-  await expect(page.getByTestId("impact-summary")).toContainText("Log a ride");
+  await expect(page.getByTestId("impact-summary")).toContainText("Update the odometer after a ride");
   await expect(page.getByTestId("milestone")).toBeHidden();
   await openImpact(page);
   await expect(shown(page, "Everything past the starting 8,000 km counts")).toBeVisible();

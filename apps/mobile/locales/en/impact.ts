@@ -33,7 +33,7 @@ export const impact = {
   summaryDetail: "Your impact over {{distance}} ridden",
   summaryWithoutCar: "Your impact so far",
   summaryEmpty: "Your impact",
-  summaryEmptyDetail: "Log a ride to see the CO₂, fuel and money that it saved.",
+  summaryEmptyDetail: "Update the odometer after a ride to see the CO₂, fuel and money that it saved.",
   empty: "No distance yet",
   emptyDetail:
     "Go for a ride, then update the odometer. Everything past the starting {{distance}} counts towards your impact.",
