@@ -128,6 +128,25 @@ test.describe("with a new bike", () => {
   });
 });
 
+test("a back-dated service takes that day's odometer, until the rider types one", async ({ page }) => {
+  await skipOnboarding(page);
+  await addBike(page, { "Purchase date": daysAgo(100), "Starting odometer": "2000" }, "mi");
+  await logReading(page, 2100, daysAgo(40));
+  await logReading(page, 2500);
+  await openService(page, "basic");
+  await tap(page, "Mark done");
+  await fill(page, { Date: daysAgo(200) });
+  await expect(field(page, "Odometer")).toHaveValue("");
+  await expect(shown(page, "Your odometer log starts after that day")).toBeVisible();
+  await fill(page, { Date: daysAgo(30) });
+  await expect(field(page, "Odometer")).toHaveValue("2200");
+  await tap(page, "Save");
+  await expect(shown(page, /^Last done .* at 2,200 mi$/)).toBeVisible();
+
+  await markDone(page, { Odometer: "2450", Date: daysAgo(20) });
+  await expect(shown(page, /^Last done .* at 2,450 mi$/)).toBeVisible();
+});
+
 test("Home changes by itself at midnight", async ({ page }) => {
   await page.clock.install({ time: new Date(2027, 0, 6, 12) });
   await skipOnboarding(page);
@@ -138,6 +157,23 @@ test("Home changes by itself at midnight", async ({ page }) => {
   await expect(page.getByTestId("odometer-prompt")).toContainText("179 days old");
   await page.clock.fastForward("10:00");
   await expect(page.getByTestId("attention-basic")).toContainText("Time limit reached today");
+});
+
+test("once the forecast has passed, no screen shows it as still to come or gives an all-clear", async ({
+  page,
+}) => {
+  await page.clock.install({ time: new Date(2027, 0, 6, 12) });
+  await skipOnboarding(page);
+  await addBike(page, { "Purchase date": "2026-10-01" });
+  await logReading(page, 500, "2026-10-21");
+  const passed = "the distance limit was reached around 10 Nov 2026. Update the odometer to check.";
+  await expect(page.getByTestId("next-up")).toContainText(passed);
+  await openTab(page, "Services");
+  await expect(page.getByTestId("service-basic")).toContainText(passed);
+  await expect(page.getByTestId("service-drivetrain")).toContainText("distance limit on 29 Jan 2027");
+  await tap(page, "My bikes");
+  await expect(shown(page, "Odometer needs updating")).toBeVisible();
+  await expect(shown(page, "Nothing due")).toBeHidden();
 });
 
 test("ten years of readings give a forecast, and a log that draws only what is near", async ({ page }) => {

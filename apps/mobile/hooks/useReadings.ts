@@ -4,7 +4,14 @@ import type { Neighbours } from "@ebike/core/odometer/readingRules";
 import { useInfiniteQuery, type UseInfiniteQueryResult, type UseQueryResult } from "@tanstack/react-query";
 import type { ReadingTask } from "@/context/readingSheet";
 import { useStore } from "@/context/store";
-import { logBeginning, logPage, neighboursOn, saveReading, type LogEntry } from "@/storage/readings";
+import {
+  logBeginning,
+  logPage,
+  neighboursOn,
+  odometerOn,
+  saveReading,
+  type LogEntry,
+} from "@/storage/readings";
 import { deleteRecord } from "@/storage/records";
 import { LOCAL, useLocalQuery } from "./useLocalQuery";
 
@@ -26,6 +33,14 @@ export function useReadingActions({ bikeId, correctingId }: ReadingTask): Readin
 export function useNeighbours({ bikeId, correctingId }: ReadingTask, date: Day): Neighbours | undefined {
   const key = ["neighbours", bikeId, date, correctingId];
   return useLocalQuery(key, (db) => neighboursOn(db, bikeId, date, correctingId)).data;
+}
+
+/** Null where the log cannot tell, and undefined without a date or while it is read. */
+export function useOdometerOn(bikeId: string, date: Day | undefined): number | null | undefined {
+  const { data } = useLocalQuery(["odometerOn", bikeId, date], async (db) =>
+    date === undefined ? null : odometerOn(db, bikeId, date),
+  );
+  return date === undefined ? undefined : data;
 }
 
 export function useLogBeginning(bikeId = ""): UseQueryResult<OdometerPoint | null> {

@@ -1,4 +1,5 @@
 import type { Day } from "@ebike/core/day";
+import { estimatedKm } from "@ebike/core/odometer/estimate";
 import { startPoint, type OdometerPoint } from "@ebike/core/odometer/point";
 import { misfitOf, type Neighbours } from "@ebike/core/odometer/readingRules";
 import type { Reading } from "@ebike/core/schemas/records";
@@ -63,6 +64,19 @@ export async function neighboursOn(
   const before = earlier ?? startPoint(bike, date);
   const after = await extremePoint(db, asc, and(othersFrom(before.km), sql`${unindexedDate} > ${date}`));
   return { before, after };
+}
+
+/** The log's best figure for the end of `date`, if it has one. */
+export async function odometerOn(db: Db, bikeId: string, date: Day): Promise<number | null> {
+  const bike = await requireBike(db, bikeId);
+  const from = (km: number): SQL | undefined => and(eq(readings.bikeId, bikeId), gte(readings.readingKm, km));
+  const earlier = await extremePoint(db, desc, and(from(bike.startKm), sql`${unindexedDate} <= ${date}`));
+  const after = await extremePoint(
+    db,
+    asc,
+    and(from(earlier?.km ?? bike.startKm), sql`${unindexedDate} > ${date}`),
+  );
+  return estimatedKm(date, { before: earlier ?? startPoint(bike, after?.date ?? null), after }, bike.units);
 }
 
 /** Adds a reading, or corrects the one with `correctingId`. */

@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 import { isJump } from "../src/odometer/readingRules";
 import { paceBetween } from "../src/service/forecast";
 import { lastDoneOf, type BikeHistory } from "../src/service/lastDone";
-import { serviceOutlook } from "../src/service/outlook";
+import { expectedDate, serviceOutlook } from "../src/service/outlook";
 import { fullSchedule } from "../src/service/schedule";
 
 const BIKE: BikeHistory = {
@@ -49,11 +49,26 @@ test("the pace decides which limit comes first", () => {
   expect(outlook(500, "2027-01-31", 0).nextUp).toMatchObject({ forecast: null });
 });
 
+test("what is not yet due is listed as it is expected, starting with next up", () => {
+  const latest = { km: 1000, date: "2027-04-11" };
+  const histories = ITEMS.map((item) => (item.kind === "basic" ? { ...item, newestRecord: latest } : item));
+  const { items, nextUp } = serviceOutlook(BIKE, histories, { latest, pace: 10 }, latest.date);
+  expect(items.map((item) => `${item.kind} ${expectedDate(item)}`)).toEqual([
+    "brakePads 2027-05-31",
+    "basic 2027-07-20",
+    "drivetrain 2027-10-28",
+    "seasonal 2028-01-01",
+    "tires 2028-02-05",
+  ]);
+  expect(nextUp).toBe(items[0]);
+});
+
 test("a passed forecast asks for a reading and changes no status", () => {
   expect(outlook(800, "2027-01-31", 50, "2027-02-05")).toMatchObject({
     odometerPrompt: "forecastPassed",
-    nextUp: { status: "ok" },
+    nextUp: { status: "ok", isForecastPassed: true },
   });
+  expect(outlook(800, "2027-01-31", 50, "2027-02-04").nextUp?.isForecastPassed).toBe(false);
 });
 
 test("a reading is stale after 14 days", () => {

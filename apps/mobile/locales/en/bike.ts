@@ -20,6 +20,7 @@ export const bike = {
   list: "My bikes",
   selected: "Selected",
   allClear: "Nothing due",
+  checkOdometer: "Odometer needs updating",
   attention_one: "{{count}} needs attention",
   attention_other: "{{count}} need attention",
   name: "Name",

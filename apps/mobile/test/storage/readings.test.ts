@@ -1,7 +1,7 @@
 import { plusDays } from "@ebike/core/day";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { logPage } from "@/storage/readings";
+import { logPage, odometerOn } from "@/storage/readings";
 import { deleteRecord, insertRecord } from "@/storage/records";
 import { recordsAbove } from "@/storage/serviceRecords";
 import { atHour, logRides, openTestPhone, TODAY, type TestPhone } from "../support/testPhone";
@@ -31,6 +31,30 @@ function mergeIn({ store }: TestPhone, bikeId: string, readingKm: number, date: 
     }),
   );
 }
+
+test("the odometer on a past day is that day's reading, or lies evenly between its neighbours", async () => {
+  const phone = await openTestPhone();
+  const bike = await addTestBike(phone, { purchaseDate: ago(40), startKm: 100 });
+  await bike.log(200.5, ago(30));
+  await bike.log(500, ago(10));
+  const on = (days: number) => phone.store.read((db) => odometerOn(db, bike.id, ago(days)));
+  expect(await Promise.all([41, 40, 35, 30, 20, 10, 0].map(on))).toEqual([
+    null,
+    100,
+    150,
+    200.5,
+    350,
+    500,
+    500,
+  ]);
+});
+
+test("before its log, a bike that started at zero stood at zero", async () => {
+  const phone = await openTestPhone();
+  const bike = await addTestBike(phone, { purchaseDate: ago(40), startKm: 0 });
+  await bike.log(300);
+  expect(await phone.store.read((db) => odometerOn(db, bike.id, ago(5)))).toBe(0);
+});
 
 test("a reading may equal the last but not go below it, or below the start", async () => {
   const bike = await addTestBike(await openTestPhone(), { startKm: 100 });

@@ -22,11 +22,12 @@ export interface ItemOutlook extends Omit<ServiceItem, "updatedAt">, Assessment 
   lastDone: LastDone;
   /** The estimated day on which the distance limit is reached. It never affects the status. */
   forecast: Day | null;
+  isForecastPassed: boolean;
   firstLimit: "distance" | "time";
 }
 
 export interface ServiceOutlook {
-  /** Every item, worst first. */
+  /** What needs attention, worst first, then the rest as they are expected. */
   items: ItemOutlook[];
   attention: ItemOutlook[];
   nextUp: ItemOutlook | null;
@@ -46,7 +47,14 @@ function itemOutlook(bike: BikeHistory, history: ItemHistory, riding: Riding, to
   const lastDone = lastDoneOf(bike, newestRecord);
   const assessment = assess(item, lastDone, { km: riding.latest.km, date: today });
   const forecast = assessment.distance && forecastDate(riding.latest, riding.pace, assessment.distance.dueKm);
-  return { ...item, ...assessment, lastDone, forecast, firstLimit: firstLimitOf(assessment, forecast) };
+  return {
+    ...item,
+    ...assessment,
+    lastDone,
+    forecast,
+    isForecastPassed: forecast !== null && forecast < today,
+    firstLimit: firstLimitOf(assessment, forecast),
+  };
 }
 
 /** The day on which the item's first limit is expected, where that can be told. */
@@ -64,12 +72,17 @@ function nearest(worstFirstItems: ItemOutlook[]): ItemOutlook | null {
   }, worst);
 }
 
+function nearestFirst(worstFirstItems: ItemOutlook[]): ItemOutlook[] {
+  const next = nearest(worstFirstItems);
+  return next === null ? [] : [next, ...nearestFirst(worstFirstItems.filter((item) => item !== next))];
+}
+
 function odometerPromptOf(
   ahead: ItemOutlook[],
   riding: Riding,
   today: Day,
 ): ServiceOutlook["odometerPrompt"] {
-  if (ahead.some((item) => item.forecast !== null && item.forecast < today)) return "forecastPassed";
+  if (ahead.some((item) => item.isForecastPassed)) return "forecastPassed";
   return daysBetween(riding.latest.date, today) > STALE_READING_DAYS ? "stale" : null;
 }
 
@@ -81,11 +94,12 @@ export function serviceOutlook(
   today: Day,
 ): ServiceOutlook {
   const items = histories.map((history) => itemOutlook(bike, history, riding, today)).sort(worstFirst);
-  const ahead = items.filter((item) => !needsAttention(item.status));
+  const attention = items.filter((item) => needsAttention(item.status));
+  const ahead = nearestFirst(items.filter((item) => !needsAttention(item.status)));
   return {
-    items,
-    attention: items.filter((item) => needsAttention(item.status)),
-    nextUp: nearest(ahead),
+    items: [...attention, ...ahead],
+    attention,
+    nextUp: ahead[0] ?? null,
     odometerPrompt: odometerPromptOf(ahead, riding, today),
   };
 }

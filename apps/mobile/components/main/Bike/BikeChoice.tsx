@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function BikeChoice({
-  tracked: { bike, riding, attention },
+  tracked: { bike, riding, attention, odometerPrompt },
   isSelected,
   onSelect,
   onEdit,
@@ -36,10 +36,14 @@ export function BikeChoice({
           <AppText kind="detail">{facts.filter(Boolean).join(" · ")}</AppText>
         </Stack>
         <Row>
-          <StatusPill
-            {...STATUS_LOOKS[attention[0]?.status ?? "ok"]}
-            label={count === 0 ? t("bike.allClear") : t("bike.attention", { count })}
-          />
+          {count === 0 && odometerPrompt === "forecastPassed" ? (
+            <StatusPill tone="info" icon="information" label={t("bike.checkOdometer")} />
+          ) : (
+            <StatusPill
+              {...STATUS_LOOKS[attention[0]?.status ?? "ok"]}
+              label={count === 0 ? t("bike.allClear") : t("bike.attention", { count })}
+            />
+          )}
         </Row>
       </Card>
       <RoundButton

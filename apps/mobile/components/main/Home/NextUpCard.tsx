@@ -16,6 +16,7 @@ export function NextUpCard({ tracked, item }: TrackedItem): ReactNode {
   const navigation = useNavigation();
   const expected = expectedDate(item);
   const isEstimate = item.firstLimit === "distance" && expected !== null;
+  const estimate = item.isForecastPassed ? "service.forecastPassed" : "home.expectedAround";
   const day = expected ?? item.time?.dueDate;
   return (
     <Card testID="next-up" onPress={() => navigation.navigate("ServiceDetail", { itemId: item.id })}>
@@ -28,7 +29,7 @@ export function NextUpCard({ tracked, item }: TrackedItem): ReactNode {
           <AppText>{describeLimits(item, tracked.bike.units).join(" · ")}</AppText>
           {day !== undefined && (
             <AppText kind="detail">
-              {t(isEstimate ? "home.expectedAround" : "home.expectedBy", { day: formatDay(day) })}
+              {t(isEstimate ? estimate : "home.expectedBy", { day: formatDay(day) })}
             </AppText>
           )}
         </Stack>

@@ -16,7 +16,11 @@ export function ItemProgress({ item, unit }: { item: ItemOutlook; unit: Unit }):
       <LimitBar item={item} name="time" unit={unit} />
       <Stack gap={2}>
         {item.forecast !== null && (
-          <AppText kind="detail">{t("service.forecast", { day: formatDay(item.forecast) })}</AppText>
+          <AppText kind="detail">
+            {t(item.isForecastPassed ? "service.forecastPassed" : "service.forecast", {
+              day: formatDay(item.forecast),
+            })}
+          </AppText>
         )}
         <AppText kind="detail">{describeLastDone(item, unit)}</AppText>
       </Stack>

@@ -3,7 +3,7 @@ import { READING_KM } from "@ebike/core/limits";
 import { serviceRecordSchema, type ServiceRecord } from "@ebike/core/schemas/records";
 import { kmBetween } from "@ebike/core/units";
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
@@ -12,6 +12,7 @@ import { useToday } from "@/context/today";
 import { reportFailedSave } from "@/hooks/useAction";
 import type { TrackedItem } from "@/hooks/useGarage";
 import { useCurrency } from "@/hooks/useImpactSettings";
+import { useOdometerOn } from "@/hooks/useReadings";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { useServiceActions, type RecordDetails } from "@/hooks/useServiceRecords";
 import { distanceFieldText, formatDistance, toFieldText } from "@/utils/format";
@@ -58,15 +59,26 @@ export function ServiceRecordForm({
       cost: toFieldText(record?.cost ?? null),
     },
   );
-  const { control, trigger } = form;
+  const { control, setValue, trigger } = form;
   const { isSubmitted } = useFormState({ control });
   const [typedDate, typedKm] = useWatch({ control, name: ["doneDate", "doneKm"] });
   const km = distance.safeParse(typedKm).data ?? 0;
+  const [followsDate, setFollowsDate] = useState(record === undefined);
+  const loggedKm = useOdometerOn(
+    item.bikeId,
+    followsDate ? pastDay(today).safeParse(typedDate).data : undefined,
+  );
+  const isFromLog = loggedKm !== undefined && typedDate < latest.date;
+
+  // Today's figure on an earlier service would put the next one off, so it follows the date until edited.
+  useEffect(() => {
+    if (loggedKm !== undefined) setValue("doneKm", distanceFieldText(loggedKm, units));
+  }, [loggedKm, units, setValue]);
 
   // Updating the odometer from here lifts the refusal.
   useEffect(() => {
     if (isSubmitted) void trigger("doneKm");
-  }, [latest.km, isSubmitted, trigger]);
+  }, [latest.km, loggedKm, isSubmitted, trigger]);
 
   async function markDone(details: RecordDetails): Promise<void> {
     const id = await actions.markDone(details);
@@ -86,7 +98,14 @@ export function ServiceRecordForm({
     <FormPage title={t(record ? "service.editRecord" : "service.markDone")} form={form} onSubmit={save}>
       <SubjectCard tracked={tracked} kind={item.kind} />
       <DateField control={control} name="doneDate" label={t("service.date")} max={today} />
-      <NumberField control={control} name="doneKm" label={t("service.odometer")} unit={units} />
+      <NumberField
+        control={control}
+        name="doneKm"
+        label={t("service.odometer")}
+        unit={units}
+        hint={isFromLog ? t(loggedKm === null ? "service.beforeLog" : "service.fromLog") : undefined}
+        onFocus={() => setFollowsDate(false)}
+      />
       {isSubmitted && !isReached(km) && (
         <PillButton
           look="outlined"
