@@ -45,6 +45,8 @@ async function inTransaction<T>(connection: Connection, work: () => Promise<T>):
 
 export async function openStore(connection: Connection, { clock, newId }: Surroundings): Promise<Store> {
   const version = await readVersion(connection);
+  // Random ids scatter a restore or a first sync over the index. Fewer, cached pages mean fewer writes.
+  await connection.exec("PRAGMA page_size = 16384; PRAGMA cache_size = -32000");
   await connection.exec("PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON");
   if (version < MIGRATIONS.length) await inTransaction(connection, () => migrateFrom(version, connection));
 
