@@ -17,16 +17,14 @@ import { startTestServer } from "../support/testServer";
 const bare = await startTestServer({ demo: false });
 const { db } = bare;
 afterAll(bare.close);
-await db
-  .insert(products)
-  .values({
-    id: "u-lock",
-    category: "locks",
-    name: "Lock",
-    priceCents: LOCK_CENTS,
-    currency: "EUR",
-    inStock: true,
-  });
+await db.insert(products).values({
+  id: "u-lock",
+  category: "locks",
+  name: "Lock",
+  priceCents: LOCK_CENTS,
+  currency: "EUR",
+  inStock: true,
+});
 beforeEach(async () => void (await db.execute(sql`truncate attempt_keys, orders`)));
 
 const liveCheckout = () => sampleCheckout({ testCard: undefined });
