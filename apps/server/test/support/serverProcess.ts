@@ -43,6 +43,7 @@ export interface StartingServer {
 
 export type ServerProcess = Pick<StartingServer, "stop"> & { url: string };
 
+/** `ebike-tracker serve` on a free loopback port. Give it a DATA_DIR or a DATABASE_URL. */
 export function spawnServer(env: Env, args = ["--demo"]): StartingServer {
   const child = spawnCli(["serve", ...args], env);
   return {
@@ -55,10 +56,4 @@ export function spawnServer(env: Env, args = ["--demo"]): StartingServer {
       return (await child).exitCode;
     },
   };
-}
-
-/** `ebike-tracker serve` on a free loopback port. Give it a DATA_DIR or a DATABASE_URL. */
-export async function startServerProcess(env: Env, args?: string[]): Promise<ServerProcess> {
-  const { listening, stop } = spawnServer(env, args);
-  return { url: await listening, stop };
 }

@@ -48,7 +48,6 @@ export function pushSchema(type: RecordType): z.ZodType<Push> {
 
 /** Holds the server's version of each record that it did not keep exactly as sent. */
 export const pushReplySchema = changesSchema.extend({ cursorBefore: cursorSchema, cursor: cursorSchema });
-export type PushReply = z.infer<typeof pushReplySchema>;
 
 export const pullQuerySchema = z.object({ after: z.coerce.number().int().min(0).default(0) });
 

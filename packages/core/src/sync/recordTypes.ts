@@ -1,6 +1,5 @@
 /** Records that belong to a bike, and go when it goes. */
 export const BIKE_RECORD_TYPES = ["serviceItems", "readings", "serviceRecords"] as const;
-export type BikeRecordType = (typeof BIKE_RECORD_TYPES)[number];
 
 /** Everything that is synced and exported, bikes before what belongs to them. */
 export const RECORD_TYPES = ["bikes", ...BIKE_RECORD_TYPES, "impactSettings"] as const;
